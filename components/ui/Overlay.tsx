@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/hooks/useTheme';
+
+interface OverlayProps extends PropsWithChildren {
+  /** Names the dialog for TalkBack. */
+  label: string;
+  isVisible: boolean;
+  /** Called for the back button and for a tap on the scrim. */
+  onDismiss: () => void;
+  alignment: 'center' | 'flex-end';
+}
+
+/** A system modal window with a scrim, so that Android handles back and confines TalkBack. */
+export function Overlay({
+  label,
+  isVisible,
+  onDismiss,
+  alignment,
+  children,
+}: OverlayProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label={label}
+      visible={isVisible}
+      onRequestClose={() => onDismiss()}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          { backgroundColor: colors.scrim, justifyContent: alignment, paddingTop: insets.top },
+        ]}
+      >
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={() => onDismiss()}
+          style={styles.dismissArea}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center' },
+  dismissArea: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
+});

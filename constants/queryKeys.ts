@@ -1,0 +1,11 @@
+/** Every react-query key. A key that starts with another is invalidated with it. */
+export const QUERY_KEYS = {
+  access: ['access'],
+  permissions: ['access', 'permissions'],
+  privilegeStatus: ['access', 'privilegeStatus'],
+  tierOffers: ['tierOffers'],
+  currentTier: ['currentTier'],
+  installedApps: ['installedApps'],
+  appIcon: (packageId: string) => ['appIcon', packageId] as const,
+  wifiNetworkName: ['wifiNetworkName'],
+} as const;
