@@ -1,13 +1,28 @@
+import { useRouter } from 'expo-router';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 
-import { BatteryGauge, Screen } from '@/components/ui';
-import { useAppState } from '@/hooks/useAppState';
+import { BannerStack } from '@/components/home/BannerStack';
+import { BatteryHistoryCard } from '@/components/home/BatteryHistoryCard';
+import { ComponentGrid } from '@/components/home/ComponentGrid';
+import { HomeHero } from '@/components/home/HomeHero';
+import { NextEventCard } from '@/components/home/NextEventCard';
+import { RecentActivity } from '@/components/home/RecentActivity';
+import { Screen } from '@/components/ui';
 
 export default function HomeScreen(): ReactElement {
-  const batteryPct = useAppState((state) => state.snapshot?.batteryPct ?? null);
+  const router = useRouter();
   return (
-    <Screen title="Voltnap" hero={<BatteryGauge batteryPct={batteryPct} />}>
-      {null}
+    <Screen
+      title="Voltnap"
+      actions={[{ icon: ScrollText, label: 'Open log', onPress: () => router.navigate('/log') }]}
+      hero={<HomeHero />}
+    >
+      <BannerStack />
+      <ComponentGrid />
+      <NextEventCard />
+      <BatteryHistoryCard />
+      <RecentActivity />
     </Screen>
   );
 }

@@ -1,0 +1,158 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Hand from 'lucide-react-native/icons/hand';
+import Plane from 'lucide-react-native/icons/plane';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { upperFirst } from 'es-toolkit/string';
+
+import type { BannerAction, BannerProps } from '@/components/ui';
+import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
+import { formatList } from '@/lib/format/list';
+import type { Actions } from '@/lib/runtime/Runtime';
+import { getRule } from '@/lib/store/selectors';
+import { COMPONENTS, isRadio, type Component } from '@/types/component';
+import type { DeviceSnapshot } from '@/types/device';
+import type { EngineSummary } from '@/types/engineSummary';
+import type { ComponentRule } from '@/types/profile';
+
+export interface BannerContext {
+  engine: EngineSummary;
+  snapshot: DeviceSnapshot;
+  rules: ComponentRule[];
+  actions: Actions;
+  openPanel: (component: Component) => void;
+  openSwitchingGuide: () => void;
+}
+
+function formatNames(components: Component[]): string {
+  return formatList(components.map((component) => INLINE_COMPONENT_NAMES[component]));
+}
+
+function describeAsOff(components: Component[]): string {
+  return `${upperFirst(formatNames(components))} ${components.length > 1 ? 'are' : 'is'} off`;
+}
+
+function createPanelAction({ openPanel }: BannerContext, component: Component): BannerAction {
+  return {
+    label: 'Open settings',
+    'aria-label': `Open settings for ${INLINE_COMPONENT_NAMES[component]}`,
+    onPress: () => openPanel(component),
+  };
+}
+
+function createPausedBanner({ engine, snapshot, actions }: BannerContext): BannerProps | null {
+  if (!snapshot.isPaused || engine.status === 'stopped') return null;
+  return {
+    tone: 'warning',
+    icon: CirclePause,
+    title: 'Android stopped Voltnap',
+    message: 'Nothing is switched in the background until you restart it.',
+    action: { label: 'Restart', onPress: () => actions.restartEngine() },
+  };
+}
+
+function createStateLossBanner(context: BannerContext): BannerProps | null {
+  const radios = context.engine.unexplainedOffRadios;
+  if (!radios[0]) return null;
+  return {
+    tone: 'danger',
+    icon: CircleAlert,
+    title: describeAsOff(radios),
+    message: "Voltnap lost track of what it had switched off. Turn back on what you didn't.",
+    action: createPanelAction(context, radios[0]),
+    secondaryAction: { label: 'Dismiss', onPress: () => context.actions.dismissStateLoss() },
+  };
+}
+
+/** One banner covers all open requests of a direction. Its button serves them one at a time. */
+function createRequestBanner(context: BannerContext, isRestore: boolean): BannerProps | null {
+  const components = COMPONENTS.filter(
+    (component) => context.engine.components[component].userRequest?.isRestore === isRestore,
+  );
+  if (!components[0]) return null;
+
+  const radioVerb = isRestore ? 'Turn on' : 'Turn off';
+  const otherVerb = isRestore ? 'Restore' : 'Turn down';
+  return {
+    tone: isRestore ? 'danger' : 'warning',
+    icon: ShieldAlert,
+    title: `${components.every(isRadio) ? radioVerb : otherVerb} ${formatNames(components)}`,
+    message: isRestore
+      ? "Android didn't let Voltnap switch back, so it needs your tap."
+      : "That saves battery now, but Android doesn't let Voltnap do it.",
+    action: createPanelAction(context, components[0]),
+  };
+}
+
+function createLowBatteryBanner({ engine, actions }: BannerContext): BannerProps | null {
+  if (engine.lowBatteryRadios.length === 0) return null;
+  return {
+    tone: 'warning',
+    icon: BatteryLow,
+    title: 'Battery is low',
+    message: `${describeAsOff(engine.lowBatteryRadios)} between syncs.`,
+    action: { label: 'Stay connected', onPress: () => actions.stayConnected() },
+  };
+}
+
+function createOverrideBanner(context: BannerContext, component: Component): BannerProps | null {
+  const { hasOverride, state } = context.engine.components[component];
+  if (!hasOverride) return null;
+
+  const name = INLINE_COMPONENT_NAMES[component];
+  return {
+    tone: 'manual',
+    icon: Hand,
+    title: typeof state === 'string' ? `You turned ${name} ${state}` : `You changed ${name}`,
+    message: getRule(context.rules, component).respectManual
+      ? 'Voltnap leaves it alone until the screen has been off and on again.'
+      : 'Voltnap leaves it alone for now, then follows your rule again.',
+    action: {
+      label: 'Resume now',
+      'aria-label': `Resume now: ${name}`,
+      onPress: () => context.actions.resumeComponent(component),
+    },
+  };
+}
+
+function createSetupBanner({ engine, openSwitchingGuide }: BannerContext): BannerProps | null {
+  const components = COMPONENTS.filter((component) => {
+    const { isManaged, capability } = engine.components[component];
+    return isManaged && capability.needsPanel;
+  });
+  if (components.length === 0) return null;
+  return {
+    tone: 'warning',
+    icon: ShieldAlert,
+    title: 'Android needs your tap to switch',
+    message: engine.doesWifiOffEndPrivilege
+      ? 'Turning WiFi off stops Shizuku on this phone, so Voltnap asks you instead.'
+      : `With the Shizuku app or root, Voltnap switches ${formatNames(components)} by itself.`,
+    action: { label: 'Set up automatic switching', onPress: openSwitchingGuide },
+  };
+}
+
+function createAirplaneBanner({ engine, snapshot }: BannerContext): BannerProps | null {
+  if (!snapshot.isAirplaneModeOn || engine.status === 'stopped') return null;
+  return {
+    tone: 'neutral',
+    icon: Plane,
+    title: 'Airplane mode is on',
+    message: 'Voltnap leaves your connections alone until it ends.',
+  };
+}
+
+/** Returns the banners that apply, most urgent first. Their titles are unique. */
+export function listHomeBanners(context: BannerContext): BannerProps[] {
+  return [
+    createPausedBanner(context),
+    createStateLossBanner(context),
+    createRequestBanner(context, true),
+    createLowBatteryBanner(context),
+    ...COMPONENTS.map((component) => createOverrideBanner(context, component)),
+    createRequestBanner(context, false),
+    createSetupBanner(context),
+    createAirplaneBanner(context),
+  ].filter((banner) => banner !== null);
+}

@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Badge,
+  BadgeRow,
+  Card,
+  IconTile,
+  PROFILE_ICONS,
+  Text,
+  Touchable,
+  type TouchableProps,
+} from '@/components/ui';
+import { SPACING } from '@/constants/design';
+import type { Profile } from '@/types/profile';
+
+interface ProfileCardProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'> {
+  profile: Profile;
+  description: string;
+  facts: string[];
+  isActive: boolean;
+  trailing: ReactNode;
+  onPress: () => void;
+  /** A second target, in the bottom corner. */
+  secondaryAction?: { label: string; 'aria-label': string; onPress: () => void };
+}
+
+export function ProfileCard({
+  profile,
+  description,
+  facts,
+  isActive,
+  trailing,
+  secondaryAction,
+  ...touchableProps
+}: ProfileCardProps): ReactElement {
+  return (
+    <Card isPadded={false} isSelected={isActive}>
+      <Touchable {...touchableProps} style={styles.content}>
+        <View style={styles.heading}>
+          <IconTile icon={PROFILE_ICONS[profile.id]} tone={isActive ? 'primary' : 'neutral'} />
+          <View style={styles.text}>
+            <View style={styles.titleLine}>
+              <Text variant="bodyStrong">{profile.name}</Text>
+              {isActive && <Badge label="Active" tone="primary" icon={Check} />}
+            </View>
+            <Text variant="caption" color="textSecondary">
+              {description}
+            </Text>
+          </View>
+          {trailing}
+        </View>
+        {facts.length > 0 && (
+          <View style={secondaryAction && styles.besideAction}>
+            <BadgeRow>
+              {facts.map((fact) => (
+                <Badge key={fact} label={fact} />
+              ))}
+            </BadgeRow>
+          </View>
+        )}
+      </Touchable>
+      {secondaryAction && (
+        <Touchable
+          aria-label={secondaryAction['aria-label']}
+          onPress={secondaryAction.onPress}
+          style={styles.action}
+        >
+          <Text variant="label" color="primary" maxFontSizeMultiplier={1.4}>
+            {secondaryAction.label}
+          </Text>
+        </Touchable>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    minHeight: 22,
+  },
+  besideAction: { paddingRight: 48 },
+  action: {
+    position: 'absolute',
+    right: 0,
+    bottom: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+});
