@@ -1,6 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
-
-import type { AppState } from '@/lib/store/appState';
+import type { AppStore } from '@/lib/store/appState';
 import type { AppRule, InstalledApp, PromptAnswer } from '@/types/appRule';
 import type { Component } from '@/types/component';
 import type { Extras } from '@/types/extras';
@@ -13,7 +11,7 @@ import type { WidgetConfig } from '@/types/widget';
 /**
  * Everything that a screen can change. An edit reaches the store before the action returns, and the
  * promise resolves after it is stored and the engine has acted on it. A storage failure sets
- * `storageError` and does not reject. Invalid input throws, and changes nothing.
+ * `storageError` and does not reject. Invalid input rejects, and changes nothing.
  */
 export interface Actions {
   completeOnboarding(): Promise<void>;
@@ -59,6 +57,6 @@ export interface Actions {
 
 /** The one instance per process that the screens and the background tasks share. */
 export interface Runtime {
-  store: StoreApi<AppState>;
+  store: AppStore;
   actions: Actions;
 }

@@ -1,3 +1,5 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { AppRule } from '@/types/appRule';
 import type { BatterySample } from '@/types/battery';
 import type { DeviceSnapshot } from '@/types/device';
@@ -42,3 +44,5 @@ export interface AppState extends UserData {
   /** Oldest first. Null until `loadHistory` has run. */
   batterySamples: BatterySample[] | null;
 }
+
+export type AppStore = StoreApi<AppState>;

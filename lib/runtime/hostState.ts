@@ -1,0 +1,49 @@
+import { STATUS_NAMES } from '@/constants/labels';
+import { isSameState } from '@/lib/engine/componentStates';
+import {
+  areAppControlsUnlocked,
+  arePlacesInUse,
+  isComponentConfigured,
+  type EngineConfig,
+} from '@/lib/engine/config';
+import type { PassResult } from '@/lib/engine/runEnginePass';
+import type { UserData } from '@/lib/store/appState';
+import { selectActiveProfile } from '@/lib/store/selectors';
+import type { HostState } from '@/services/PowerSystem';
+import { COMPONENTS } from '@/types/component';
+import type { ComponentRecord } from '@/types/engineState';
+import type { EngineSummary } from '@/types/engineSummary';
+
+function isRestoreOutstanding(record: ComponentRecord): boolean {
+  return record.pendingCommand !== null || !isSameState(record.observedState, record.baselineState);
+}
+
+function formatStatus({ status, isLowBattery }: EngineSummary): string {
+  return status === 'saving' && isLowBattery ? 'Saving · low battery' : STATUS_NAMES[status];
+}
+
+export function createHostState(
+  data: UserData,
+  config: EngineConfig,
+  { engineState, summary }: PassResult,
+  isEngineStateSaved: boolean,
+): HostState {
+  const observedComponents = COMPONENTS.filter(
+    (component) =>
+      isComponentConfigured(config, component) ||
+      isRestoreOutstanding(engineState.components[component]),
+  );
+  const hasAppRule = data.appRules.some((rule) => rule.mode !== 'ask');
+  return {
+    isServiceNeeded: config.settings.engineEnabled || observedComponents.length > 0,
+    isForegroundAppNeeded:
+      areAppControlsUnlocked(config) && (hasAppRule || config.settings.trainingMode),
+    isWifiNetworkNameNeeded:
+      arePlacesInUse(config) && config.places.some((place) => place.keepEnabledNetworks.length > 0),
+    observedComponents,
+    hasUnsavedEngineState: !isEngineStateSaved,
+    statusText: formatStatus(summary),
+    profileName: selectActiveProfile(data).name,
+    widget: data.widget,
+  };
+}

@@ -1,0 +1,81 @@
+import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
+import type { Notice, NoticeKind } from '@/services/Notifier';
+import { COMPONENTS, isRadio, type Component } from '@/types/component';
+import type { EngineSummary } from '@/types/engineSummary';
+
+/** Joins names as in "mobile data, WiFi and Bluetooth". */
+function listNames(components: Component[]): string {
+  const names = components.map((component) => INLINE_COMPONENT_NAMES[component]);
+  const lastName = names.pop() ?? '';
+  return names.length === 0 ? lastName : `${names.join(', ')} and ${lastName}`;
+}
+
+function listRequestedComponents(summary: EngineSummary, isRestore: boolean): Component[] {
+  return COMPONENTS.filter(
+    (component) => summary.components[component].userRequest?.isRestore === isRestore,
+  );
+}
+
+function createSwitchRequestNotice(components: Component[]): Notice | null {
+  if (components.length === 0) return null;
+  const verb = components.every(isRadio) ? 'Turn off' : 'Turn down';
+  return {
+    kind: 'switchRequest',
+    components,
+    title: `${verb} ${listNames(components)} to save battery`,
+    body: 'Android needs your tap for this. Tap to open the switch.',
+  };
+}
+
+function createFailedRestoreNotice(components: Component[]): Notice | null {
+  if (components.length === 0) return null;
+  const names = listNames(components);
+  return {
+    kind: 'failedRestore',
+    components,
+    title: components.every(isRadio)
+      ? `Voltnap can't turn ${names} back on`
+      : `Voltnap can't restore ${names}`,
+    body: 'Tap to do it yourself. If Shizuku has stopped, start it again.',
+  };
+}
+
+function createStateLostNotice(components: Component[]): Notice | null {
+  if (components.length === 0) return null;
+  return {
+    kind: 'stateLost',
+    components,
+    title: `Did you mean to have ${listNames(components)} off?`,
+    body: "Voltnap lost its record of what it switched, so it won't undo this. Tap to check.",
+  };
+}
+
+function createLowBatteryNotice(radios: Component[]): Notice | null {
+  if (radios.length === 0) return null;
+  return {
+    kind: 'lowBattery',
+    title: 'Battery is low',
+    body: `Voltnap turned off ${listNames(radios)} to make it last.`,
+  };
+}
+
+function createPromptNotice({ promptApp }: EngineSummary): Notice | null {
+  if (promptApp === null) return null;
+  return {
+    kind: 'trainingPrompt',
+    packageId: promptApp.packageId,
+    title: `Connect for ${promptApp.label}?`,
+    body: 'Mobile data is off.',
+  };
+}
+
+/** Returns the notice of each kind that applies after a pass, or null where none does. */
+export function createNotices(summary: EngineSummary): [NoticeKind, Notice | null][] {
+  return [
+    ['failedRestore', createFailedRestoreNotice(listRequestedComponents(summary, true))],
+    ['switchRequest', createSwitchRequestNotice(listRequestedComponents(summary, false))],
+    ['stateLost', createStateLostNotice(summary.unexplainedOffRadios)],
+    ['lowBattery', createLowBatteryNotice(summary.lowBatteryRadios)],
+    ['trainingPrompt', createPromptNotice(summary)],
+  ];
+}
