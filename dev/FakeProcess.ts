@@ -1,5 +1,8 @@
+let processCount = 0;
+
 /** The lifetime of one app process: its running tasks, and its sudden death. */
 export class FakeProcess {
+  readonly id = (processCount += 1);
   isAlive = true;
   private readonly tasks = new Set<Promise<unknown>>();
   private readonly taskAborters = new Set<() => void>();

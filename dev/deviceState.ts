@@ -73,6 +73,10 @@ export interface DeviceState {
   /** Voltnap is on the screen whenever the phone is unlocked and no other app is open. */
   isAppOpen: boolean;
   installedAppCount: number;
+  /** Gives the app the whole window, for screenshots. */
+  isPanelHidden: boolean;
+  /** Unmounts the screens, which would otherwise render each of thousands of passes. */
+  isFastForwarding: boolean;
 
   commandModes: Record<Component, CommandMode>;
   commandLatencyMs: number;
@@ -167,6 +171,8 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   foregroundPackageId: null,
   isAppOpen: false,
   installedAppCount: 12,
+  isPanelHidden: false,
+  isFastForwarding: false,
 
   commandModes: mapComponents(() => 'direct'),
   commandLatencyMs: 0,

@@ -25,10 +25,12 @@ const STEP_RUNNERS: StepRunners = {
   setForegroundApp: (phone, packageId) => phone.setForegroundApp(packageId),
   answerPrompt: (phone, answer) => {
     const packageId = phone.device.getState().foregroundPackageId ?? '';
-    return phone.runAction((actions) => actions.answerPrompt(packageId, answer));
+    return phone.pressNoticeAction({ type: 'answerPrompt', packageId, answer });
   },
-  setEngineEnabled: (phone, isEnabled) =>
-    phone.runAction((actions) => actions.setEngineEnabled(isEnabled)),
+  setEngineEnabled: (phone, isEngineEnabled) =>
+    phone.app.process.isAlive
+      ? phone.runAction((actions) => actions.setEngineEnabled(isEngineEnabled))
+      : phone.update({ isEngineEnabled }),
   applyProfile: (phone, profileId) => phone.runAction((actions) => actions.applyProfile(profileId)),
   setTier: (phone, tier) => {
     phone.device.setState({ ownedTier: tier });

@@ -1,13 +1,11 @@
 import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
+import { formatList } from '@/lib/format/list';
 import type { Notice, NoticeKind } from '@/services/Notifier';
 import { COMPONENTS, isRadio, type Component } from '@/types/component';
 import type { EngineSummary } from '@/types/engineSummary';
 
-/** Joins names as in "mobile data, WiFi and Bluetooth". */
 function listNames(components: Component[]): string {
-  const names = components.map((component) => INLINE_COMPONENT_NAMES[component]);
-  const lastName = names.pop() ?? '';
-  return names.length === 0 ? lastName : `${names.join(', ')} and ${lastName}`;
+  return formatList(components.map((component) => INLINE_COMPONENT_NAMES[component]));
 }
 
 function listRequestedComponents(summary: EngineSummary, isRestore: boolean): Component[] {
