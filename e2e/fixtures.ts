@@ -58,6 +58,8 @@ export const test = baseTest.extend<Fixtures>({
   page: async ({ page }, provide) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    // On a dev server, Fast Refresh would reload the app when a file is saved during a test.
+    await page.routeWebSocket(/\/hot$/, () => {});
     await provide(page);
     expect(pageErrors).toEqual([]);
   },
