@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -14,7 +13,7 @@ interface OverlayProps extends PropsWithChildren {
   alignment: 'center' | 'flex-end';
 }
 
-/** A system modal window with a scrim, so that Android handles back and confines TalkBack. */
+/** A system modal window, so that Android handles back, TalkBack's focus and reduced motion. */
 export function Overlay({
   label,
   isVisible,
@@ -24,13 +23,12 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       aria-label={label}
       visible={isVisible}
       onRequestClose={() => onDismiss()}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType="fade"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
