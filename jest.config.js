@@ -1,3 +1,6 @@
+// Schedules use local time, and the tests state their times in UTC.
+process.env.TZ = 'UTC';
+
 const sharedConfig = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',

@@ -3,13 +3,13 @@ import type { Target } from '@/types/engineState';
 import type { Inhibitor } from '@/types/log';
 
 import { isSameState, isSavingTarget } from './componentStates';
-import { isLowBattery, type Pass } from './pass';
+import { isBlocked, isLowBattery, type Pass } from './pass';
 import { decideTarget, type TargetQuery } from './priority';
 
 export interface Decision {
   /** What the priority table asks for. */
   ruleTarget: Target;
-  /** `ruleTarget`, unless `inhibitor` replaces it. */
+  /** `ruleTarget`, unless `inhibitor` or a lost privilege replaces it. */
   target: Target;
   inhibitor: Inhibitor | null;
 }
@@ -50,6 +50,13 @@ function findInhibitor(query: TargetQuery, ruleTarget: Target): Inhibitor | null
   return findEssentialUse(pass, component) ?? (isEssentialOnly ? null : findBackgroundUse(query));
 }
 
+/** True when a command turned the radio off and no command can turn it on again. */
+function isPrivilegeLost({ pass, component, baseline }: TargetQuery): boolean {
+  const { observedState, wasSwitchedByCommand } = pass.state.components[component];
+  const isHeldOff = wasSwitchedByCommand && observedState === 'off' && baseline === 'on';
+  return isHeldOff && isBlocked(pass, component, baseline);
+}
+
 /** Decides the target of a component, and keeps it from disconnecting what is in use. */
 export function decideComponent(query: TargetQuery): Decision {
   const { pass, component, baseline } = query;
@@ -58,8 +65,12 @@ export function decideComponent(query: TargetQuery): Decision {
   const commandInhibitor = findCommandInhibitor(pass, component);
   const inhibitor = commandInhibitor ?? findInhibitor(query, ruleTarget);
   const state = commandInhibitor !== null || observedState === 'on' ? observedState : baseline;
-  if (inhibitor === null || isSameState(state, ruleTarget.state)) {
-    return { ruleTarget, target: ruleTarget, inhibitor: null };
+  if (inhibitor !== null && !isSameState(state, ruleTarget.state)) {
+    return { ruleTarget, target: { state, action: 'restored', reason: inhibitor }, inhibitor };
   }
-  return { ruleTarget, target: { state, action: 'restored', reason: inhibitor }, inhibitor };
+  const target: Target =
+    isSavingTarget(ruleTarget) && isPrivilegeLost(query)
+      ? { state: baseline, action: 'restored', reason: 'privilege lost' }
+      : ruleTarget;
+  return { ruleTarget, target, inhibitor: null };
 }

@@ -151,13 +151,6 @@ function getEndReason({ pass, component }: TargetQuery): Reason {
   }
 }
 
-/** True when a command turned the radio off and no command can turn it on again. */
-function isPrivilegeLost({ pass, component, baseline }: TargetQuery): boolean {
-  const { observedState, wasSwitchedByCommand } = pass.state.components[component];
-  const isHeldOff = wasSwitchedByCommand && observedState === 'off' && baseline === 'on';
-  return isHeldOff && isBlocked(pass, component, baseline);
-}
-
 /** Applies the priority table of docs/engine.md: the first row that matches decides. */
 export function decideTarget(query: TargetQuery): Target {
   const { pass, component, baseline, time } = query;
@@ -169,9 +162,6 @@ export function decideTarget(query: TargetQuery): Target {
 
   const target = decideByRule(query) ?? decideByExtras(pass, component, baseline, time);
   if (target === null) return createRestoreTarget(query, getEndReason(query));
-  if (isSavingTarget(target) && isPrivilegeLost(query)) {
-    return createRestoreTarget(query, 'privilege lost');
-  }
   // WiFi without a network joins a sync that opens anyway, and never causes one.
   const isSyncOpen =
     isInterruptedBySync(query, target) &&
