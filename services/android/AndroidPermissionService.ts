@@ -49,6 +49,14 @@ async function readPreciseLocationState(): Promise<PermissionState> {
   return isApproximate ? { status: 'denied', canAskAgain: false } : response;
 }
 
+async function readNotificationState(apiLevel: number): Promise<PermissionState> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return GRANTED;
+  // expo-notifications reports "denied" before the first request too.
+  const hasDialog = apiLevel >= ApiLevel.android13 && canAskAgain;
+  return { status: hasDialog ? 'undetermined' : 'denied', canAskAgain: hasDialog };
+}
+
 function getShizukuStatus(privileges: NativePrivileges): PrivilegeStatus['shizuku'] {
   if (privileges.shizukuUid !== null) return 'ready';
   if (privileges.isShizukuRunning) return 'notAuthorized';
@@ -62,7 +70,7 @@ function getRootStatus(privileges: NativePrivileges): PrivilegeStatus['root'] {
 
 export class AndroidPermissionService implements PermissionService {
   private readonly permissions: Record<PermissionName, PermissionAccess>;
-  /** Android does not record a visit to a settings screen that granted nothing. */
+  /** For the permissions whose state does not show whether the user has been asked. */
   private readonly requestedNames = new Set<PermissionName>();
 
   constructor(
@@ -131,11 +139,8 @@ export class AndroidPermissionService implements PermissionService {
 
     return {
       notifications: {
-        read: () => Notifications.getPermissionsAsync(),
-        showDialog:
-          apiLevel >= ApiLevel.android13
-            ? () => Notifications.requestPermissionsAsync()
-            : undefined,
+        read: () => readNotificationState(apiLevel),
+        showDialog: () => Notifications.requestPermissionsAsync(),
       },
       location: {
         read: readPreciseLocationState,

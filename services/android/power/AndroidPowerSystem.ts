@@ -96,7 +96,7 @@ export class AndroidPowerSystem implements PowerSystem {
 
   async readUnsavedStateFlag(): Promise<boolean> {
     const json = await this.native.readHostState();
-    return json !== null && unsavedStateFlagSchema.safeParse(JSON.parse(json)).success;
+    return json ? unsavedStateFlagSchema.safeParse(JSON.parse(json)).success : false;
   }
 
   restartService(): Promise<void> {
