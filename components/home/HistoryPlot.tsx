@@ -13,10 +13,10 @@ const PLOT_TOP = 8;
 const PLOT_HEIGHT = 88;
 const STRIP_HEIGHT = 6;
 const MIN_SPAN_WIDTH = 1.5;
-const MOBILE_DATA_STRIP_Y = 114;
-const WIFI_STRIP_Y = 130;
-const TIME_AXIS_Y = 150;
-const HEIGHT = 158;
+const MOBILE_DATA_STRIP_Y = 116;
+const WIFI_STRIP_Y = 134;
+const TIME_AXIS_Y = 154;
+const HEIGHT = 162;
 /** A time label is left out when it is closer than this to the start, or to "Now" at the end. */
 const TICK_START_CLEARANCE = 18;
 const TICK_END_CLEARANCE = 34;

@@ -16,6 +16,8 @@ import { formatRelativeDay } from '@/lib/format/date';
 import { formatDuration } from '@/lib/format/duration';
 import type { ScheduledEvent } from '@/types/engineSummary';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const EVENT_TYPES: Record<ScheduledEvent['type'], { label: string; icon: LucideIcon }> = {
   sync: { label: 'Sync', icon: RefreshCw },
   nightStart: { label: 'Night starts', icon: Moon },
@@ -27,7 +29,8 @@ const EVENT_TYPES: Record<ScheduledEvent['type'], { label: string; icon: LucideI
 function describeDelay(epochMs: number, nowEpochMs: number): string {
   const delayMs = epochMs - nowEpochMs;
   if (delayMs < millisecondsInMinute) return 'any moment';
-  if (delayMs < millisecondsInDay) return `in ${formatDuration(delayMs)}`;
+  if (delayMs < millisecondsInDay)
+    return `in ${formatDuration(delayMs)}`.replaceAll(' ', NO_BREAK_SPACE);
   return formatRelativeDay(epochMs, nowEpochMs);
 }
 
@@ -53,7 +56,9 @@ export function NextEventCard(): ReactElement {
           icon={CalendarClock}
           tone="neutral"
           title="No event coming up"
-          subtitle={isEngineEnabled ? 'Syncs start once saving does' : 'Automatic saving is off'}
+          subtitle={
+            isEngineEnabled ? 'Syncs run while Voltnap is saving' : 'Automatic saving is off'
+          }
           onPress={openSchedules}
         />
       )}

@@ -22,11 +22,13 @@ function Headline({ children }: { children: string }): ReactElement {
 
 function TimeLeft({ batteryPct }: { batteryPct: number }): ReactElement {
   const samples = useHistory('batterySamples');
+  const isRecording = useAppState((state) => state.settings.engineEnabled);
   const timeLeftMs = useMemo(
     () => samples && estimateTimeLeftMs(samples, batteryPct),
     [samples, batteryPct],
   );
-  if (timeLeftMs === null) return <Headline>Estimating…</Headline>;
+  if (timeLeftMs === null)
+    return <Headline>{isRecording ? 'Estimating…' : 'No estimate'}</Headline>;
 
   const stepCount = Math.round(timeLeftMs / millisecondsInMinute / ROUNDING_STEP_MINUTES);
   return (

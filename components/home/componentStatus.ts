@@ -47,7 +47,7 @@ function describeState(
       ? 'Adaptive'
       : `${Math.round((100 * state.level) / maxBrightnessLevel)}%`;
   }
-  if (component === 'cpu') return state < UNCAPPED_CPU_PCT ? `${state}% speed` : 'Full speed';
+  if (component === 'cpu') return state < UNCAPPED_CPU_PCT ? `${state}%` : 'Full speed';
   const fastestGeneration = NETWORK_GENERATIONS.find((generation) => generation.mask & state);
   return fastestGeneration ? `Up to ${fastestGeneration.name}` : 'Automatic';
 }

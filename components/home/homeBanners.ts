@@ -1,10 +1,10 @@
+import { upperFirst } from 'es-toolkit/string';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Hand from 'lucide-react-native/icons/hand';
 import Plane from 'lucide-react-native/icons/plane';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { upperFirst } from 'es-toolkit/string';
 
 import type { BannerAction, BannerProps } from '@/components/ui';
 import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
@@ -46,8 +46,8 @@ function createPausedBanner({ engine, snapshot, actions }: BannerContext): Banne
   return {
     tone: 'warning',
     icon: CirclePause,
-    title: 'Android stopped Voltnap',
-    message: 'Nothing is switched in the background until you restart it.',
+    title: 'Paused by Android',
+    message: 'Nothing is switched in the background until you restart Voltnap.',
     action: { label: 'Restart', onPress: () => actions.restartEngine() },
   };
 }
@@ -59,9 +59,9 @@ function createStateLossBanner(context: BannerContext): BannerProps | null {
     tone: 'danger',
     icon: CircleAlert,
     title: describeAsOff(radios),
-    message: "Voltnap lost track of what it had switched off. Turn back on what you didn't.",
+    message: 'Voltnap lost track of what it had switched off. Turn on what you need.',
     action: createPanelAction(context, radios[0]),
-    secondaryAction: { label: 'Dismiss', onPress: () => context.actions.dismissStateLoss() },
+    secondaryAction: { label: 'Got it', onPress: () => context.actions.dismissStateLoss() },
   };
 }
 
@@ -133,6 +133,17 @@ function createSetupBanner({ engine, openSwitchingGuide }: BannerContext): Banne
   };
 }
 
+/** A request to switch off and the set-up have one cause, so they share a banner. */
+function createSwitchingBanner(context: BannerContext): BannerProps | null {
+  const requestBanner = createRequestBanner(context, false);
+  const setupBanner = createSetupBanner(context);
+  if (!requestBanner || !setupBanner) return requestBanner ?? setupBanner;
+  return {
+    ...requestBanner,
+    secondaryAction: { label: 'Make it automatic', onPress: context.openSwitchingGuide },
+  };
+}
+
 function createAirplaneBanner({ engine, snapshot }: BannerContext): BannerProps | null {
   if (!snapshot.isAirplaneModeOn || engine.status === 'stopped') return null;
   return {
@@ -151,8 +162,7 @@ export function listHomeBanners(context: BannerContext): BannerProps[] {
     createRequestBanner(context, true),
     createLowBatteryBanner(context),
     ...COMPONENTS.map((component) => createOverrideBanner(context, component)),
-    createRequestBanner(context, false),
-    createSetupBanner(context),
+    createSwitchingBanner(context),
     createAirplaneBanner(context),
   ].filter((banner) => banner !== null);
 }

@@ -1,8 +1,6 @@
 import { useRouter } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/ui';
 import { useAppState } from '@/hooks/useAppState';
 import { selectHasSavedCustomRules, selectProfile } from '@/lib/store/selectors';
 
@@ -34,7 +32,6 @@ export function CustomProfileCard(): ReactElement {
       description={description}
       facts={facts}
       isActive={isActive}
-      trailing={<Icon icon={ChevronRight} />}
       onPress={() => router.navigate({ pathname: '/rules', params: { profile: 'custom' } })}
       secondaryAction={hasSavedRules && !isActive ? applyAction : undefined}
     />

@@ -8,7 +8,7 @@ import { useAppState } from '@/hooks/useAppState';
 
 import { ProfileCard } from './ProfileCard';
 import { listProfileFacts } from './profileFacts';
-import { MAX_SAVING_LEVEL, SavingMeter } from './SavingMeter';
+import { MAX_SAVING_LEVEL } from './SavingMeter';
 import { useApplyProfile } from './useApplyProfile';
 
 const PRESET_ENTRIES = [
@@ -39,7 +39,7 @@ export function PresetList(): ReactElement {
             description={description}
             facts={facts}
             isActive={isActive}
-            trailing={<SavingMeter level={savingLevel} />}
+            savingLevel={savingLevel}
             onPress={() => applyProfile(profile)}
             secondaryAction={{
               label: 'Rules',

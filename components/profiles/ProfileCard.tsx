@@ -1,11 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement, ReactNode } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
   Badge,
   BadgeRow,
   Card,
+  Icon,
   IconTile,
   PROFILE_ICONS,
   Text,
@@ -15,12 +17,15 @@ import {
 import { SPACING } from '@/constants/design';
 import type { Profile } from '@/types/profile';
 
+import { SavingMeter } from './SavingMeter';
+
 interface ProfileCardProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'> {
   profile: Profile;
   description: string;
   facts: string[];
   isActive: boolean;
-  trailing: ReactNode;
+  /** Ranks a preset. Without it, a chevron shows that the card opens a screen. */
+  savingLevel?: number;
   onPress: () => void;
   /** A second target, in the bottom corner. */
   secondaryAction?: { label: string; 'aria-label': string; onPress: () => void };
@@ -31,7 +36,7 @@ export function ProfileCard({
   description,
   facts,
   isActive,
-  trailing,
+  savingLevel,
   secondaryAction,
   ...touchableProps
 }: ProfileCardProps): ReactElement {
@@ -44,12 +49,13 @@ export function ProfileCard({
             <View style={styles.titleLine}>
               <Text variant="bodyStrong">{profile.name}</Text>
               {isActive && <Badge label="Active" tone="primary" icon={Check} />}
+              {savingLevel !== undefined && <SavingMeter level={savingLevel} />}
             </View>
             <Text variant="caption" color="textSecondary">
               {description}
             </Text>
           </View>
-          {trailing}
+          {savingLevel === undefined && <Icon icon={ChevronRight} />}
         </View>
         {facts.length > 0 && (
           <View style={secondaryAction && styles.besideAction}>
@@ -79,7 +85,7 @@ export function ProfileCard({
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
+  text: { flex: 1, gap: SPACING.xxs },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

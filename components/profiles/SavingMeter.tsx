@@ -28,6 +28,6 @@ export function SavingMeter({ level }: { level: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  meter: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, marginLeft: 'auto' },
   bar: { width: 4, borderRadius: 2 },
 });

@@ -1,7 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,9 +12,6 @@ import { useTheme } from '@/hooks/useTheme';
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-
-  // An error in the first render would otherwise stay behind the splash screen.
-  useEffect(() => hideSplashScreen(), []);
 
   return (
     <ScrollView

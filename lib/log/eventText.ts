@@ -6,7 +6,7 @@ type EventFacts = Pick<LogEvent, 'component' | 'action' | 'reason'>;
 
 /** An event has no state, so a skip that can go either way gets words that are true for both. */
 function describeSkip({ component, reason }: EventFacts): string {
-  if (reason === 'manual') return 'left as you set it';
+  if (reason === 'manual') return 'set by you';
   if (reason === 'needs user') return 'needs your tap';
   const canHoldOff = component === 'wifi' && reason === 'hotspot';
   return isRadio(component) && !canHoldOff ? 'left on' : 'left as is';
