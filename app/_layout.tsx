@@ -1,12 +1,14 @@
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { TrainingSheet } from '@/components/apps/TrainingSheet';
 import { NavigationTheme } from '@/components/shell/NavigationTheme';
+import { RootStack } from '@/components/shell/RootStack';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useAppState } from '@/hooks/useAppState';
+import { useTierSync } from '@/hooks/useTierSync';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
@@ -18,6 +20,7 @@ void SplashScreen.preventAutoHideAsync();
 export default function RootLayout(): ReactElement | null {
   const areFontsReady = useAppFonts();
   const isReady = useAppState((state) => state.isReady) && areFontsReady;
+  useTierSync();
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -28,7 +31,8 @@ export default function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <NavigationTheme>
         <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false }} />
+        <RootStack />
+        <TrainingSheet />
       </NavigationTheme>
     </GestureHandlerRootView>
   );
