@@ -8,4 +8,5 @@ export const QUERY_KEYS = {
   installedApps: ['installedApps'],
   appIcon: (packageId: string) => ['appIcon', packageId] as const,
   wifiNetworkName: ['wifiNetworkName'],
+  currentFix: (requestId: string) => ['currentFix', requestId] as const,
 } as const;

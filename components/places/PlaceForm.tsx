@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+
+import { Button, Columns, DiscardDialog, Screen, SectionHeading, TextField } from '@/components/ui';
+import { useActions } from '@/hooks/useActions';
+import { useCurrentFix } from '@/hooks/useCurrentFix';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import type { Place } from '@/types/place';
+
+import { DeletePlaceButton } from './DeletePlaceButton';
+import { FixStatus } from './FixStatus';
+import { NetworkListField } from './NetworkListField';
+import {
+  createPlaceId,
+  placeFormSchema,
+  toFormValues,
+  toPlace,
+  type PlaceFormValues,
+} from './placeFormValues';
+import { PlaceSummary } from './PlaceSummary';
+import { describePlace, formatCoordinates } from './placeText';
+import { WifiRuleFields } from './WifiRuleFields';
+
+/** Edits `place`. Without one, it locates the phone and adds a place there. */
+export function PlaceForm({ place }: { place: Place | undefined }): ReactElement {
+  const { clock } = useServices();
+  const actions = useActions();
+  const { showToast } = useToast();
+  const { missingPermission } = useLocationAccess();
+  const fixQuery = useCurrentFix(!place && missingPermission !== 'location');
+  const position = place ?? fixQuery.data;
+  const [placeId] = useState(() => place?.id ?? createPlaceId(clock.getEpochMs()));
+
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(placeFormSchema),
+    defaultValues: toFormValues(place),
+  });
+  const [radiusM, wifiInside] = useWatch({ control, name: ['radiusM', 'wifiInside'] });
+  const rule = { radiusM, wifiInside };
+  const guard = useDiscardGuard(formState.isDirty);
+
+  async function savePlace(values: PlaceFormValues): Promise<void> {
+    if (!position) return;
+    try {
+      await actions.savePlace(toPlace(values, placeId, position));
+      showToast({ message: `${values.name} saved` });
+      guard.leaveScreen();
+    } catch {
+      showToast({ kind: 'error', message: "Couldn't save this place. Try again." });
+    }
+  }
+
+  return (
+    <Screen
+      title={place ? 'Edit place' : 'New place'}
+      navigationButton="close"
+      footer={
+        <Columns>
+          <Button label="Cancel" variant="secondary" onPress={guard.leaveScreen} />
+          <Button
+            label="Save"
+            isDisabled={!position || fixQuery.isFetching}
+            isLoading={formState.isSubmitting}
+            onPress={() => void handleSubmit(savePlace)()}
+          />
+        </Columns>
+      }
+    >
+      {place ? (
+        <PlaceSummary title={describePlace(rule)} subtitle={formatCoordinates(place)} rule={rule} />
+      ) : (
+        <FixStatus fixQuery={fixQuery} rule={rule} />
+      )}
+      <Controller
+        control={control}
+        name="name"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label="Name"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        )}
+      />
+      <SectionHeading title="WiFi" />
+      <WifiRuleFields control={control} />
+      <SectionHeading title="Keep enabled on networks" />
+      <NetworkListField control={control} />
+      {place && <DeletePlaceButton place={place} onDeleted={guard.leaveScreen} />}
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}
