@@ -6,7 +6,7 @@ import type { Extras } from '@/types/extras';
 import { dimBrightness, getSavingState } from './componentStates';
 import { getBluetoothAutoOffDeadline } from './observeConditions';
 import type { Pass } from './pass';
-import { isInAnyWindow, type WeeklyHours } from './timeWindows';
+import type { WeeklyHours } from './timeWindows';
 
 /** The first step whose `maxBatteryPct` is not exceeded applies. */
 export const BRIGHTNESS_BATTERY_STEPS = [
@@ -31,7 +31,7 @@ function decideBrightness(pass: Pass, baseline: BrightnessState, time: number): 
     const state = dimBrightness(baseline, step.scale, maxBrightnessLevel);
     return { state, action: 'lowered', reason: 'battery level' };
   }
-  if (isInAnyWindow(getDimmedHours(extras), time, pass.epochOffsetMs)) {
+  if (pass.windows.isInAnyWindow(getDimmedHours(extras), time)) {
     const state = dimBrightness(baseline, BRIGHTNESS_TIME_SCALE, maxBrightnessLevel);
     return { state, action: 'lowered', reason: 'time' };
   }

@@ -83,6 +83,15 @@ it('restores nothing for a transfer', async () => {
   expect(getComponents(phone).wifi).toBe('off');
 });
 
+it('sees a transfer that began 2 s before the switch-off, just after another pass', async () => {
+  const phone = await startPhone({ profileId: 'aggressive' });
+  await turnScreenOff(phone, 28);
+  await phone.setBatteryPct(79);
+  await phone.setInhibitors({ transfer: true });
+  await phone.advanceSeconds(2);
+  expect(getComponents(phone).wifi).toBe('on');
+});
+
 it('checks a transfer again every 60 s', async () => {
   const phone = await startPhone({ profileId: 'aggressive' });
   await phone.setInhibitors({ transfer: true });

@@ -18,7 +18,6 @@ import {
 import { findOverride, isLowBattery, isManaged, isSuspendedByAirplaneMode } from './pass';
 import { getScreenOffDeadline, isInterruptedBySync, type TargetQuery } from './priority';
 import { findNextSyncs, findSyncEnd, type SyncStart } from './syncWindows';
-import { findNextEdge } from './timeWindows';
 
 export interface Wake {
   /** Infinity when only an event can change the component's target. */
@@ -36,7 +35,7 @@ function getTimerDeadline({ pass, component, time }: TargetQuery): number {
     case 'network2g3g':
       return getCellServiceDeadline(pass);
     case 'brightness':
-      return findNextEdge(getDimmedHours(pass.config.extras), time, pass.epochOffsetMs);
+      return pass.windows.findNextEdge(getDimmedHours(pass.config.extras), time);
     default:
       return Infinity;
   }
@@ -53,7 +52,7 @@ function findNextBoundary(query: TargetQuery, ruleTarget: Target): Wake {
   const times = [getScreenOffDeadline(pass), getTimerDeadline(query)];
   if (pass.snapshot.screen === 'off' || isLowBattery(pass, component)) {
     const { night, peak } = pass.config.linkedSchedules[component];
-    times.push(findNextEdge([...night, ...peak], time, pass.epochOffsetMs));
+    times.push(pass.windows.findNextEdge([...night, ...peak], time));
   }
   if (ruleTarget.action === 'sync') {
     times.push(

@@ -109,14 +109,15 @@ function observeCellService(pass: Pass): void {
 
 function observeTransfer({ snapshot, state, now }: Pass): void {
   const byteCount = snapshot.transferredByteCount;
-  const previous = state.transferSample;
-  if (previous === null) {
-    state.transferSample = { sampledAt: now, byteCount, isActive: false };
-  } else if (now - previous.sampledAt >= MIN_TRANSFER_SAMPLE_MS) {
-    const rate = (byteCount - previous.byteCount) / ((now - previous.sampledAt) / SECOND_MS);
-    const isActive = rate >= ACTIVE_TRANSFER_BYTES_PER_SECOND;
-    state.transferSample = { sampledAt: now, byteCount, isActive };
-  }
+  const previous = state.transferSample ?? { sampledAt: now, byteCount, isActive: false };
+  const elapsedMs = now - previous.sampledAt;
+  const seconds = Math.max(elapsedMs, MIN_TRANSFER_SAMPLE_MS) / SECOND_MS;
+  const isActive = (byteCount - previous.byteCount) / seconds >= ACTIVE_TRANSFER_BYTES_PER_SECOND;
+  // A short sample can show that a transfer has begun, but not that one has ended.
+  state.transferSample =
+    isActive || elapsedMs >= MIN_TRANSFER_SAMPLE_MS
+      ? { sampledAt: now, byteCount, isActive }
+      : previous;
 }
 
 /** Updates the timers and thresholds that the rules read. */

@@ -10,6 +10,7 @@ import type { LogAction, LogEvent, Reason } from '@/types/log';
 
 import { isComponentConfigured, type EngineConfig } from './config';
 import { AIRPLANE_MODE_SETTLE_MS } from './durations';
+import { WindowFinder } from './timeWindows';
 
 /** A log event before the store gives it an ID. */
 export type LogEntry = Omit<LogEvent, 'id'>;
@@ -22,6 +23,7 @@ export interface Pass {
   readonly now: number;
   /** Epoch time minus uptime. */
   readonly epochOffsetMs: number;
+  readonly windows: WindowFinder;
   readonly state: EngineState;
   readonly commands: Command[];
   readonly logEntries: LogEntry[];
@@ -44,6 +46,7 @@ export function createPass(
     snapshot,
     now: uptimeMs,
     epochOffsetMs: epochMs - uptimeMs,
+    windows: new WindowFinder(epochMs - uptimeMs),
     state: {
       ...state,
       components: mapComponents((component) => ({ ...state.components[component] })),

@@ -100,6 +100,14 @@ describe('the last known fix at unlock', () => {
     expect(getComponents(phone).wifi).toBe(expectedState);
   });
 
+  it('is used after the clock was set back', async () => {
+    const phone = await startPlacesPhone();
+    await phone.setPlacePosition('home', false);
+    await phone.update({ epochMs: Date.parse('2027-01-01T00:00:00Z') });
+    await unlockWithFix(phone, 100, 30);
+    expect(getComponents(phone).wifi).toBe('on');
+  });
+
   it('finds an exit that the geofence missed', async () => {
     const phone = await startPlacesPhone();
     await phone.setPlacePosition('home', true);

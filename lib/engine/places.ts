@@ -54,7 +54,9 @@ function getDistanceM(fix: LocationFix, place: Place): number {
 
 /** Ignores a fix older than the position, and each place whose edge the accuracy circle crosses. */
 export function applyLocationFix(pass: Pass, fix: LocationFix): void {
-  if (!isPositionUsable(pass) || fix.epochMs < (pass.state.positionEpochMs ?? 0)) return;
+  const positionEpochMs = pass.state.positionEpochMs ?? 0;
+  const wasClockSetBack = positionEpochMs > pass.snapshot.capturedAt.epochMs;
+  if (!isPositionUsable(pass) || (fix.epochMs < positionEpochMs && !wasClockSetBack)) return;
   for (const place of pass.config.places) {
     const distanceM = getDistanceM(fix, place);
     if (Math.abs(distanceM - place.radiusM) >= fix.accuracyM) {

@@ -10,7 +10,6 @@ import { getCellServiceDeadline, getNoNetworkDeadline } from './observeCondition
 import { findOverride, isBlocked, isLowBattery, isManaged, type Pass } from './pass';
 import { decideByPlace } from './places';
 import { findSyncEnd } from './syncWindows';
-import { isInAnyWindow } from './timeWindows';
 
 /** One component at one time. The next-wake search asks about times after `pass.now`. */
 export interface TargetQuery {
@@ -81,11 +80,10 @@ function decideBySchedule(query: TargetQuery): Target | null {
   const { pass, component, baseline, time } = query;
   if (pass.snapshot.screen !== 'off') return null;
   const { peak, night } = pass.config.linkedSchedules[component];
-  if (isInAnyWindow(peak, time, pass.epochOffsetMs)) {
+  if (pass.windows.isInAnyWindow(peak, time)) {
     return { state: baseline, action: 'on', reason: 'peak' };
   }
-  const isNight =
-    time >= getScreenOffDeadline(pass) && isInAnyWindow(night, time, pass.epochOffsetMs);
+  const isNight = time >= getScreenOffDeadline(pass) && pass.windows.isInAnyWindow(night, time);
   return isNight ? createSavingTarget(query, 'night') : null;
 }
 

@@ -3,7 +3,6 @@ import type { Schedule } from '@/types/schedule';
 
 import { LOOKAHEAD_MS, MINUTE_MS, SECOND_MS } from './durations';
 import type { Pass } from './pass';
-import { findNextEdge, findWindow, isInAnyWindow } from './timeWindows';
 
 export interface SyncStart {
   scheduleId: string;
@@ -12,9 +11,7 @@ export interface SyncStart {
 
 function isSuppressedByNight(pass: Pass, component: Component, time: number): boolean {
   const { night, peak } = pass.config.linkedSchedules[component];
-  return (
-    isInAnyWindow(night, time, pass.epochOffsetMs) && !isInAnyWindow(peak, time, pass.epochOffsetMs)
-  );
+  return pass.windows.isInAnyWindow(night, time) && !pass.windows.isInAnyWindow(peak, time);
 }
 
 /** Returns `time` if a sync of `schedule` may start then, or else the next time worth checking. */
@@ -24,11 +21,11 @@ function findPermittedTime(
   schedule: Schedule,
   time: number,
 ): number {
-  const { start } = findWindow(schedule, time, pass.epochOffsetMs);
+  const { start } = pass.windows.findWindow(schedule, time);
   if (start > time) return start;
   if (!isSuppressedByNight(pass, component, time)) return time;
   const { night, peak } = pass.config.linkedSchedules[component];
-  return findNextEdge([...night, ...peak], time, pass.epochOffsetMs);
+  return pass.windows.findNextEdge([...night, ...peak], time);
 }
 
 /** Returns the end of the sync that covers `time` on the grid of `schedule`, or null. */
@@ -45,7 +42,7 @@ function findGridSyncEnd(
   const end = start + schedule.syncSeconds * SECOND_MS;
   if (end <= time || findPermittedTime(pass, component, schedule, start) !== start) return null;
   const isBackToBack = end >= start + intervalMs;
-  return isBackToBack ? Math.max(end, findWindow(schedule, start, pass.epochOffsetMs).end) : end;
+  return isBackToBack ? Math.max(end, pass.windows.findWindow(schedule, start).end) : end;
 }
 
 /**

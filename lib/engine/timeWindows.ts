@@ -22,12 +22,9 @@ export function getDailyMinutes(hours: Pick<WeeklyHours, 'startTime' | 'endTime'
   return { start, end: end > start ? end : end + MINUTES_PER_DAY };
 }
 
-/**
- * Returns the window of `hours` that contains `time`, or else the next one, in the local time zone.
- * `time` and the result are epoch milliseconds minus `epochOffsetMs`.
- */
-export function findWindow(hours: WeeklyHours, time: number, epochOffsetMs: number): TimeWindow {
-  const date = new Date(time + epochOffsetMs);
+/** Returns the window of `hours` that contains `epochMs`, or else the next one, in local time. */
+function computeWindow(hours: WeeklyHours, epochMs: number): TimeWindow {
+  const date = new Date(epochMs);
   const year = date.getFullYear();
   const month = date.getMonth();
   const weekday = date.getDay();
@@ -36,32 +33,50 @@ export function findWindow(hours: WeeklyHours, time: number, epochOffsetMs: numb
   for (let dayOffset = -1; dayOffset <= 7; dayOffset += 1) {
     if (!hours.days.includes((weekday + dayOffset + 7) % 7)) continue;
     const day = date.getDate() + dayOffset;
-    const end = new Date(year, month, day, 0, minutes.end).getTime() - epochOffsetMs;
-    if (end > time) {
-      return { start: new Date(year, month, day, 0, minutes.start).getTime() - epochOffsetMs, end };
-    }
+    const end = new Date(year, month, day, 0, minutes.end).getTime();
+    if (end > epochMs)
+      return { start: new Date(year, month, day, 0, minutes.start).getTime(), end };
   }
   return { start: Infinity, end: Infinity };
 }
 
-export function isInAnyWindow(
-  hoursList: WeeklyHours[],
-  time: number,
-  epochOffsetMs: number,
-): boolean {
-  return hoursList.some((hours) => findWindow(hours, time, epochOffsetMs).start <= time);
-}
+/**
+ * Finds local-time windows on the uptime clock. It remembers its results, since a pass asks about
+ * each window many times, so it must not outlive the pass: the time zone may change.
+ */
+export class WindowFinder {
+  private readonly results = new Map<WeeklyHours, (TimeWindow & { searchedFrom: number })[]>();
 
-/** Returns the first start or end of a window after `time`, or Infinity for an empty list. */
-export function findNextEdge(
-  hoursList: WeeklyHours[],
-  time: number,
-  epochOffsetMs: number,
-): number {
-  let nextEdge = Infinity;
-  for (const hours of hoursList) {
-    const { start, end } = findWindow(hours, time, epochOffsetMs);
-    nextEdge = Math.min(nextEdge, start > time ? start : end);
+  /** `epochOffsetMs` is epoch time minus uptime. */
+  constructor(private readonly epochOffsetMs: number) {}
+
+  /** Returns the window of `hours` that contains `time`, or else the next one. */
+  findWindow(hours: WeeklyHours, time: number): TimeWindow {
+    const results = this.results.get(hours) ?? [];
+    for (const result of results) {
+      if (result.searchedFrom <= time && time < result.end) return result;
+    }
+    const { start, end } = computeWindow(hours, time + this.epochOffsetMs);
+    const result = {
+      start: start - this.epochOffsetMs,
+      end: end - this.epochOffsetMs,
+      searchedFrom: time,
+    };
+    this.results.set(hours, [...results, result]);
+    return result;
   }
-  return nextEdge;
+
+  isInAnyWindow(hoursList: WeeklyHours[], time: number): boolean {
+    return hoursList.some((hours) => this.findWindow(hours, time).start <= time);
+  }
+
+  /** Returns the first start or end of a window after `time`, or Infinity for an empty list. */
+  findNextEdge(hoursList: WeeklyHours[], time: number): number {
+    let nextEdge = Infinity;
+    for (const hours of hoursList) {
+      const { start, end } = this.findWindow(hours, time);
+      nextEdge = Math.min(nextEdge, start > time ? start : end);
+    }
+    return nextEdge;
+  }
 }
