@@ -8,8 +8,8 @@ import { SPACING } from '@/constants/design';
 import { COMPONENT_NAMES } from '@/constants/labels';
 import { TIER_NAMES } from '@/constants/tiers';
 import { useAppState } from '@/hooks/useAppState';
+import { useComponentAvailability } from '@/hooks/useComponentAvailability';
 import { useFeatureLock } from '@/hooks/useFeatureLock';
-import { usePermissions } from '@/hooks/usePermissions';
 import { COMPONENTS } from '@/types/component';
 
 import { getComponentStatus } from './componentStatus';
@@ -19,7 +19,7 @@ export function ComponentGrid(): ReactElement | null {
   const router = useRouter();
   const engine = useAppState((state) => state.engine);
   const snapshot = useAppState((state) => state.snapshot);
-  const { statuses } = usePermissions();
+  const availability = useComponentAvailability();
   const brightnessLock = useFeatureLock('brightness');
   if (!engine || !snapshot) return null;
 
@@ -28,7 +28,7 @@ export function ComponentGrid(): ReactElement | null {
       {COMPONENTS.map((component) => {
         const summary = engine.components[component];
         const icons = summary.state === 'off' ? COMPONENT_OFF_ICONS : COMPONENT_ICONS;
-        return component === 'brightness' && brightnessLock.isLocked ? (
+        return availability[component] === 'locked' ? (
           <ComponentTile
             key={component}
             name={COMPONENT_NAMES[component]}
@@ -41,7 +41,7 @@ export function ComponentGrid(): ReactElement | null {
             key={component}
             name={COMPONENT_NAMES[component]}
             icon={icons[component]}
-            status={getComponentStatus(component, summary, snapshot, statuses)}
+            status={getComponentStatus(component, summary, snapshot, availability[component])}
             onPress={() => router.navigate({ pathname: '/rules', params: { component } })}
           />
         );

@@ -27,7 +27,7 @@ export function ComponentTile({ name, icon, status, onPress }: ComponentTileProp
         <IconTile icon={icon} tone={status.tone} />
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="bodyStrong">{name}</Text>
-          <Text variant="meta" color={status.tone}>
+          <Text variant="meta" weight="regular" color={status.tone}>
             {status.text}
           </Text>
         </View>
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.xs,
     paddingVertical: SPACING.md,
   },
   text: { flexGrow: 1, flexShrink: 1 },

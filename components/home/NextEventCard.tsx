@@ -39,7 +39,7 @@ export function NextEventCard(): ReactElement {
   const nowEpochMs = useCurrentTime();
   const { formatClockTime } = useTimeFormat();
   const event = useAppState((state) => state.engine?.nextScheduledEvent);
-  const isEngineEnabled = useAppState((state) => state.settings.engineEnabled);
+  const status = useAppState((state) => state.engine?.status);
   const openSchedules = (): void => router.navigate('/schedules');
 
   return (
@@ -55,10 +55,8 @@ export function NextEventCard(): ReactElement {
         <ListRow
           icon={CalendarClock}
           tone="neutral"
-          title="No event coming up"
-          subtitle={
-            isEngineEnabled ? 'Syncs run while Voltnap is saving' : 'Automatic saving is off'
-          }
+          title={status === 'syncing' ? 'Syncing now' : 'No event coming up'}
+          subtitle={status === 'stopped' ? 'Automatic saving is off' : 'Set sync and night times'}
           onPress={openSchedules}
         />
       )}

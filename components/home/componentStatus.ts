@@ -1,18 +1,12 @@
 import type { Tone } from '@/constants/design';
 import { NETWORK_GENERATIONS } from '@/constants/networkTypes';
-import type { Permissions } from '@/hooks/usePermissions';
-import type { PermissionName } from '@/services/PermissionService';
+import type { ComponentAvailability } from '@/hooks/useComponentAvailability';
 import { isRadio, type Component, type ComponentState } from '@/types/component';
 import type { DeviceSnapshot } from '@/types/device';
 import type { ComponentSummary } from '@/types/engineSummary';
 import type { Reason } from '@/types/log';
 
 const UNCAPPED_CPU_PCT = 100;
-
-const REQUIRED_PERMISSIONS: Partial<Record<Component, PermissionName>> = {
-  brightness: 'writeSettings',
-  bluetooth: 'bluetooth',
-};
 
 /** Reasons that read as an event, reworded as a lasting state. The others are shown as they are. */
 const REASON_TEXTS: Partial<Record<Reason, string>> = {
@@ -80,13 +74,10 @@ export function getComponentStatus(
   component: Component,
   summary: ComponentSummary,
   snapshot: DeviceSnapshot,
-  permissionStatuses: Permissions['statuses'],
+  availability: ComponentAvailability,
 ): ComponentStatus {
-  if (!summary.capability.supported) {
-    const permission = REQUIRED_PERMISSIONS[component];
-    const lacksPermission = permission && permissionStatuses?.[permission] !== 'granted';
-    return { text: lacksPermission ? 'Unavailable' : 'Not supported', tone: 'neutral' };
-  }
+  if (availability === 'needsPermission') return { text: 'Unavailable', tone: 'neutral' };
+  if (availability === 'unsupported') return { text: 'Not supported', tone: 'neutral' };
   if (summary.state === null) return { text: 'Unknown', tone: 'neutral' };
 
   const stateText = describeState(component, summary.state, snapshot.maxBrightnessLevel);

@@ -19,7 +19,7 @@ export function FilteredLog({ events }: { events: LogEvent[] }): ReactElement {
         <EmptyState
           icon={COMPONENT_ICONS[filter]}
           title={`No ${INLINE_COMPONENT_NAMES[filter]} events`}
-          message="The log has events for other components only."
+          message="So far, only other components have events."
           action={{ label: 'Show all events', onPress: () => setFilter('all') }}
         />
       ) : (

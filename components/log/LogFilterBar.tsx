@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xxs,
+    paddingBottom: SPACING.xs,
   },
 });

@@ -73,7 +73,7 @@ export function ProfileCard({
           onPress={secondaryAction.onPress}
           style={styles.action}
         >
-          <Text variant="label" color="primary" maxFontSizeMultiplier={1.4}>
+          <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
             {secondaryAction.label}
           </Text>
         </Touchable>
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     minHeight: 22,
   },
-  besideAction: { paddingRight: 48 },
+  besideAction: { paddingRight: 54 },
   action: {
     position: 'absolute',
     right: 0,

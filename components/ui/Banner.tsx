@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.sm,
     marginBottom: -VERTICAL_PADDING,
   },
-  action: { justifyContent: 'center', maxWidth: '100%' },
+  action: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.md },
 });

@@ -15,7 +15,12 @@ export interface SectionHeadingProps {
 export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
   return (
     <View style={[styles.row, action ? styles.withAction : styles.withoutAction]}>
-      <Text role="heading" variant="overline" color="textSecondary" style={styles.title}>
+      <Text
+        role="heading"
+        variant="overline"
+        color="textSecondary"
+        style={[styles.title, action && styles.titleBesideAction]}
+      >
         {title}
       </Text>
       {action && (
@@ -34,5 +39,6 @@ const styles = StyleSheet.create({
   withoutAction: { marginTop: SPACING.sm, marginBottom: -SPACING.xs },
   withAction: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
   title: { flex: 1 },
+  titleBesideAction: { paddingVertical: SPACING.sm },
   action: { alignItems: 'flex-end', justifyContent: 'center', paddingLeft: SPACING.md },
 });
