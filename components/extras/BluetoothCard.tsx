@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Divider, ListRow, SwitchRow } from '@/components/ui';
+import { SwitchRow, Text } from '@/components/ui';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
 import { formatMinutes } from '@/lib/format/duration';
@@ -14,8 +14,8 @@ const INITIAL_AUTO_OFF_MINUTES = 5;
 const BENEFITS = ['Turns off after your last device disconnects', 'Reconnects when you unlock'];
 
 function describeLastDevice(snapshot: DeviceSnapshot | null): string {
-  if (!snapshot?.lastBluetoothDevice) return 'None yet';
-  return snapshot.lastBluetoothDevice.name || 'Unnamed device';
+  if (!snapshot?.lastBluetoothDevice) return 'No device has connected yet';
+  return `Last device: ${snapshot.lastBluetoothDevice.name || 'unnamed'}`;
 }
 
 export function BluetoothCard(): ReactElement {
@@ -34,13 +34,13 @@ export function BluetoothCard(): ReactElement {
       feature="bluetoothAutoOff"
       permissionName="bluetooth"
       title="Bluetooth"
-      summary="Never off while a device is connected"
+      summary="Stays on while connected"
       benefits={BENEFITS}
     >
       <SwitchRow
         variant="plain"
         title="Auto-off"
-        subtitle="After the last device disconnects, until you unlock"
+        subtitle="After a device disconnects"
         value={autoOffMinutes !== null}
         onValueChange={(isOn) =>
           updateExtras({ bluetoothAutoOffMinutes: isOn ? INITIAL_AUTO_OFF_MINUTES : null })
@@ -55,15 +55,16 @@ export function BluetoothCard(): ReactElement {
           onSave={(bluetoothAutoOffMinutes) => updateExtras({ bluetoothAutoOffMinutes })}
         />
       )}
-      <Divider />
       <SwitchRow
         variant="plain"
         title="Reconnect"
-        subtitle="To the last device, when Voltnap turns Bluetooth back on"
+        subtitle={lastDeviceText}
         value={shouldReconnect}
         onValueChange={(bluetoothReconnect) => updateExtras({ bluetoothReconnect })}
       />
-      <ListRow variant="plain" title="Last device" value={lastDeviceText} />
+      <Text variant="caption" color="textSecondary">
+        After an auto-off, Bluetooth comes back on when you next unlock.
+      </Text>
     </PaidExtraCard>
   );
 }

@@ -4,17 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PERMISSION_DETAILS } from '@/components/permissions/permissionDetails';
-import {
-  Badge,
-  Button,
-  Card,
-  COMPONENT_ICONS,
-  Icon,
-  ListRow,
-  LockBadge,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { Badge, Button, Card, Icon, LockBadge, Text, Touchable } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { TIER_NAMES, type PaidFeature } from '@/constants/tiers';
 import { useAppState } from '@/hooks/useAppState';
@@ -23,6 +13,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import type { PermissionName } from '@/services/PermissionService';
 import type { Component } from '@/types/component';
 
+import { ExtraHeader } from './ExtraHeader';
 import { ExtraNotice } from './ExtraNotice';
 
 interface PaidExtraCardProps extends PropsWithChildren {
@@ -49,7 +40,7 @@ export function PaidExtraCard({
   const { isLocked, requiredTier, openUpgrade } = useFeatureLock(feature);
   const { statuses, requestedName, requestPermission } = usePermissions();
   const isSupported = useAppState((state) => state.snapshot?.capabilities[component].supported);
-  const header = { icon: COMPONENT_ICONS[component], title, style: styles.header };
+  const header = { component, title };
 
   if (isLocked) {
     const tierName = TIER_NAMES[requiredTier];
@@ -61,7 +52,7 @@ export function PaidExtraCard({
           onPress={openUpgrade}
           style={styles.lockedContent}
         >
-          <ListRow {...header} tone="neutral" trailing={<LockBadge tier={requiredTier} />} />
+          <ExtraHeader {...header} badge={<LockBadge tier={requiredTier} />} />
           {benefits.map((benefit) => (
             <View key={benefit} style={styles.line}>
               <Icon icon={Check} color="success" size="sm" />
@@ -84,7 +75,7 @@ export function PaidExtraCard({
   if (isSupported) {
     return (
       <Card>
-        <ListRow {...header} subtitle={summary} />
+        <ExtraHeader {...header} subtitle={summary} isAvailable />
         {children}
         <ExtraNotice component={component} />
       </Card>
@@ -94,7 +85,7 @@ export function PaidExtraCard({
   if (statuses?.[permissionName] === 'granted') {
     return (
       <Card>
-        <ListRow {...header} subtitle="Not supported by this system" isDisabled />
+        <ExtraHeader {...header} subtitle="Not supported by this system" />
       </Card>
     );
   }
@@ -102,7 +93,7 @@ export function PaidExtraCard({
   const permission = PERMISSION_DETAILS[permissionName];
   return (
     <Card>
-      <ListRow {...header} tone="neutral" trailing={<Badge label="Unavailable" tone="warning" />} />
+      <ExtraHeader {...header} badge={<Badge label="Unavailable" tone="warning" />} />
       <Text variant="caption" color="textSecondary">
         {`This needs Android's "${permission.title}" permission.`}
       </Text>
@@ -118,7 +109,6 @@ export function PaidExtraCard({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
   lockedContent: { gap: SPACING.md, padding: SPACING.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   lineText: { flex: 1 },

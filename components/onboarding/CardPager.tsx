@@ -1,8 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import Onboarding, { type PageData } from 'react-native-onboarding-swiper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/design';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -28,7 +27,6 @@ interface CardPagerProps {
 /** The swipeable cards. It follows `flow.cardIndex`, and reports each swipe to `flow`. */
 export function CardPager({ flow, width, height }: CardPagerProps): ReactElement {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
   const swiperRef = useRef<Onboarding>(null);
   const illustrationHeight = clamp(
     height - TEXT_HEIGHT * useFontScale(),
@@ -38,8 +36,10 @@ export function CardPager({ flow, width, height }: CardPagerProps): ReactElement
 
   // A new `width` moves the page offsets, so it scrolls too.
   useEffect(() => {
-    swiperRef.current?.goToPage(flow.cardIndex, !isMotionReduced);
-  }, [flow.cardIndex, isMotionReduced, width]);
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      swiperRef.current?.goToPage(flow.cardIndex, !isMotionReduced),
+    );
+  }, [flow.cardIndex, width]);
 
   const pages = flow.cards.map((card, index): CardPage => {
     const status = flow.getCardStatus(index);

@@ -21,8 +21,8 @@ export function SwitchingNote(): ReactElement {
   ) : (
     <Banner
       icon={ShieldAlert}
-      title="Switching needs a helper"
-      message="Without the free Shizuku app or root, Android needs your tap to switch. Home has the guide."
+      title="One more step, on Home"
+      message="To switch data and WiFi without your tap, Voltnap needs the free Shizuku app or root."
     />
   );
 }

@@ -7,7 +7,7 @@ import type { PermissionStatus } from '@/services/PermissionService';
 
 export type PermissionBadgeStatus = PermissionStatus | 'skipped';
 
-const STATUS_BADGES: Record<PermissionBadgeStatus, BadgeProps> = {
+export const STATUS_BADGES: Record<PermissionBadgeStatus, BadgeProps> = {
   granted: { label: 'Allowed', tone: 'success', icon: Check },
   denied: { label: 'Denied', tone: 'warning', icon: X },
   undetermined: { label: 'Not allowed', tone: 'neutral' },

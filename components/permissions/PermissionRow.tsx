@@ -1,17 +1,18 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, LockBadge, Text, Touchable } from '@/components/ui';
+import { Button, Icon, IconTile, LockBadge, Text, Touchable } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import type { FeatureLock } from '@/hooks/useFeatureLock';
 import { useFontScale } from '@/hooks/useFontScale';
 import type { PermissionName, PermissionStatus } from '@/services/PermissionService';
 
-import { PermissionBadge } from './PermissionBadge';
+import { STATUS_BADGES } from './PermissionBadge';
 import { PERMISSION_DETAILS } from './permissionDetails';
 import { UnavailableFeatures } from './UnavailableFeatures';
 
-const MIN_FEATURES_WIDTH = 112;
+const MIN_HEADING_WIDTH = 148;
 
 interface PermissionRowProps {
   name: PermissionName;
@@ -33,68 +34,60 @@ export function PermissionRow({
   const { title, icon, purpose } = PERMISSION_DETAILS[name];
   const isGranted = status === 'granted';
 
+  const requestControl = lock?.isLocked ? (
+    <Touchable
+      aria-label={`Upgrade to use ${title}`}
+      onPress={lock.openUpgrade}
+      style={styles.lock}
+    >
+      <LockBadge tier={lock.requiredTier} />
+    </Touchable>
+  ) : (
+    <Button
+      label="Allow"
+      aria-label={`Allow ${title}`}
+      variant="soft"
+      isLoading={isRequesting}
+      onPress={onRequest}
+    />
+  );
+
   return (
     <View testID={`permission-${name}`} style={styles.row}>
-      <IconTile icon={icon} tone={isGranted ? 'primary' : 'neutral'} />
-      <View style={styles.content}>
-        <View accessible style={styles.description}>
-          <View style={styles.line}>
-            <Text variant="bodyStrong" style={styles.title}>
-              {title}
+      <View style={styles.header}>
+        <View accessible style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}>
+          <IconTile icon={icon} tone={isGranted ? 'primary' : 'neutral'} />
+          <View style={styles.headingText}>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" weight="medium" color={STATUS_BADGES[status].tone}>
+              {STATUS_BADGES[status].label}
             </Text>
-            <PermissionBadge status={status} />
           </View>
-          <Text variant="caption" color="textSecondary">
-            {purpose}
-          </Text>
+          {isGranted && <Icon icon={CircleCheck} color="success" />}
         </View>
-        {!isGranted && (
-          <View style={styles.line}>
-            <View style={[styles.features, { flexBasis: MIN_FEATURES_WIDTH * fontScale }]}>
-              <UnavailableFeatures name={name} />
-            </View>
-            {lock?.isLocked ? (
-              <Touchable
-                aria-label={`Upgrade to use ${title}`}
-                onPress={lock.openUpgrade}
-                style={styles.lock}
-              >
-                <LockBadge tier={lock.requiredTier} />
-              </Touchable>
-            ) : (
-              <Button
-                label="Allow"
-                aria-label={`Allow ${title}`}
-                variant="soft"
-                isLoading={isRequesting}
-                onPress={onRequest}
-              />
-            )}
-          </View>
-        )}
+        {!isGranted && requestControl}
+      </View>
+      <View accessible style={styles.description}>
+        <Text variant="caption" color="textSecondary">
+          {purpose}
+        </Text>
+        {!isGranted && <UnavailableFeatures name={name} />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  heading: {
     flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 14,
-  },
-  content: { flex: 1, gap: SPACING.sm },
-  description: { gap: SPACING.xs },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
+    gap: SPACING.md,
   },
-  title: { flexShrink: 1 },
-  features: { flexGrow: 1, flexShrink: 1 },
+  headingText: { flex: 1 },
+  description: { gap: SPACING.xs },
   lock: { justifyContent: 'center' },
 });

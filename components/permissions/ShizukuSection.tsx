@@ -2,35 +2,17 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, SectionHeading, Text } from '@/components/ui';
-import { usePrivilegeStatus } from '@/hooks/usePrivilegeStatus';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { Banner, Card, SectionHeading } from '@/components/ui';
 import type { PrivilegeStatus } from '@/services/PermissionService';
 
 import { NumberedStep } from './NumberedStep';
-import { getStepState, listShizukuSteps, type StepAction } from './shizukuSteps';
+import { getStepState, listShizukuSteps } from './shizukuSteps';
+import { StepDetails } from './StepDetails';
 
 export function ShizukuSection({ status }: { status: PrivilegeStatus }): ReactElement {
-  const { permissions } = useServices();
-  const { requestPrivilege, requestedSource } = usePrivilegeStatus();
-  const { showToast } = useToast();
   const steps = listShizukuSteps(status.hasWirelessDebugging);
   const lastCurrentStep = steps.findLast((step) => step.status === status.shizuku);
   const isStopped = status.shizuku === 'notRunning';
-
-  async function runAction({ target }: StepAction): Promise<void> {
-    if (target === 'request') {
-      const newStatus = await requestPrivilege('shizuku');
-      if (newStatus?.shizuku === 'notAuthorized') {
-        showToast({ kind: 'info', message: "Shizuku hasn't allowed Voltnap yet." });
-      }
-    } else {
-      await permissions
-        .openSystemScreen(target)
-        .catch(() => showToast({ kind: 'error', message: "Couldn't open that. Try again." }));
-    }
-  }
 
   return (
     <>
@@ -55,19 +37,7 @@ export function ShizukuSection({ status }: { status: PrivilegeStatus }): ReactEl
                 isLast={index === steps.length - 1}
               >
                 {state === 'current' && (
-                  <>
-                    {step.instructions.map((instruction) => (
-                      <Text key={instruction} variant="caption" color="textSecondary">
-                        {instruction}
-                      </Text>
-                    ))}
-                    <Button
-                      label={step.action.label}
-                      variant={step === lastCurrentStep ? 'primary' : 'soft'}
-                      isLoading={requestedSource === 'shizuku'}
-                      onPress={() => runAction(step.action)}
-                    />
-                  </>
+                  <StepDetails step={step} isPrimary={step === lastCurrentStep} />
                 )}
               </NumberedStep>
             );

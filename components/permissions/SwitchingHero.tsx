@@ -19,7 +19,7 @@ export function SwitchingHero({ status }: { status: PrivilegeStatus }): ReactEle
       </Text>
       <Text variant="caption" color="onHeaderSecondary">
         {isReady
-          ? 'Voltnap follows your rules by itself, also while the screen is off.'
+          ? 'Voltnap follows your rules without asking for a tap.'
           : "Android doesn't let ordinary apps switch your connections. A few steps lift that for Voltnap."}
       </Text>
       <View aria-live="polite" style={styles.status}>

@@ -62,8 +62,8 @@ export function FallbackSection(): ReactElement {
         <ListRow
           icon={CircleSlash}
           tone="neutral"
-          title="Some savings are unavailable"
-          subtitle="Timed syncs, 2G/3G switching and the CPU cap."
+          title="Unavailable"
+          subtitle="Timed syncs, 2G/3G and the CPU cap."
         />
       </ListCard>
     </>

@@ -22,7 +22,7 @@ export function WifiPrivilegeBanner(): ReactElement | null {
       tone="warning"
       icon={COMPONENT_OFF_ICONS.wifi}
       title="Turning WiFi off stops Shizuku"
-      message="That happened on this phone, so Voltnap now asks you instead of turning WiFi off. Leaving USB debugging on in Developer options can fix it."
+      message="It did on this phone, so Voltnap now leaves that switch to you. Keeping USB debugging on in Developer options may help."
       action={{ label: 'Try switching WiFi again', onPress: retryWifiSwitching }}
     />
   );

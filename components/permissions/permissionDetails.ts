@@ -33,7 +33,7 @@ export const PERMISSION_DETAILS: Record<PermissionName, PermissionDetails> = {
   bluetooth: {
     title: 'Nearby devices',
     icon: COMPONENT_ICONS.bluetooth,
-    purpose: 'Lets Voltnap switch Bluetooth, and never while a device is connected.',
+    purpose: 'Lets Voltnap switch Bluetooth, and leave it on while a device is connected.',
     dependentFeatures: ['Bluetooth rules', 'auto-off', 'reconnect'],
   },
   writeSettings: {

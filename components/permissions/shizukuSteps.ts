@@ -15,7 +15,7 @@ export interface ShizukuStep {
   status: ShizukuStatus;
   title: string;
   instructions: string[];
-  action: StepAction;
+  actions: StepAction[];
 }
 
 const STATUS_ORDER: ShizukuStatus[] = ['notInstalled', 'notRunning', 'notAuthorized', 'ready'];
@@ -32,7 +32,7 @@ const INSTALL_STEP: ShizukuStep = {
   instructions: [
     'Shizuku is a free, open-source app from another maker. It lends Voltnap the access that Android holds back, and you can remove it at any time.',
   ],
-  action: { label: 'Get Shizuku', target: 'shizuku' },
+  actions: [{ label: 'Get Shizuku', target: 'shizuku' }],
 };
 
 const DEVELOPER_OPTIONS_STEP: ShizukuStep = {
@@ -41,7 +41,7 @@ const DEVELOPER_OPTIONS_STEP: ShizukuStep = {
   instructions: [
     'In About phone, tap "Build number" seven times. Some phones list it under "Software information".',
   ],
-  action: { label: 'Open About phone', target: 'aboutPhone' },
+  actions: [{ label: 'Open About phone', target: 'aboutPhone' }],
 };
 
 const WIRELESS_STEPS: ShizukuStep[] = [
@@ -53,13 +53,13 @@ const WIRELESS_STEPS: ShizukuStep[] = [
       'In Developer options, turn on "USB debugging" and "Wireless debugging".',
       'Tap "Wireless debugging", then "Pair device with pairing code". Type that code into Shizuku\'s notification.',
     ],
-    action: OPEN_DEVELOPER_OPTIONS,
+    actions: [OPEN_SHIZUKU, OPEN_DEVELOPER_OPTIONS],
   },
   {
     status: 'notRunning',
     title: 'Start Shizuku',
     instructions: ['With Wireless debugging on, tap "Start" in Shizuku. Then come back here.'],
-    action: OPEN_SHIZUKU,
+    actions: [OPEN_SHIZUKU],
   },
 ];
 
@@ -71,7 +71,7 @@ const COMPUTER_STEPS: ShizukuStep[] = [
       'Before Android 11, Shizuku needs a computer to start. Download Google\'s free "SDK Platform Tools" on it.',
       'In Developer options, turn on "USB debugging". Plug the phone in, and allow the computer when the phone asks.',
     ],
-    action: OPEN_DEVELOPER_OPTIONS,
+    actions: [OPEN_DEVELOPER_OPTIONS],
   },
   {
     status: 'notRunning',
@@ -79,7 +79,7 @@ const COMPUTER_STEPS: ShizukuStep[] = [
     instructions: [
       'In Shizuku, tap "View command". Run that command on the computer, in a terminal in the Platform Tools folder. Then come back here.',
     ],
-    action: OPEN_SHIZUKU,
+    actions: [OPEN_SHIZUKU],
   },
 ];
 
@@ -89,7 +89,7 @@ const AUTHORIZE_STEP: ShizukuStep = {
   instructions: [
     'Choose "Allow all the time" when Shizuku asks. If Shizuku opens instead, turn Voltnap on in its list of authorised apps.',
   ],
-  action: { label: 'Allow Voltnap', target: 'request' },
+  actions: [{ label: 'Allow Voltnap', target: 'request' }],
 };
 
 export function listShizukuSteps(hasWirelessDebugging: boolean): ShizukuStep[] {

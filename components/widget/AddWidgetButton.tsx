@@ -1,9 +1,10 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NumberedStep } from '@/components/permissions/NumberedStep';
 import { BottomSheet, Button, IconTile } from '@/components/ui';
+import { SPACING } from '@/constants/design';
 import { useAppState } from '@/hooks/useAppState';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
@@ -41,12 +42,12 @@ export function AddWidgetButton(): ReactElement {
       <Button label="Add to home screen" onPress={requestPin} />
       <BottomSheet
         isVisible={areStepsVisible}
-        title="Add it from your home screen"
+        title="Add it by hand"
         message="Not every home screen lets an app add a widget."
         leading={<IconTile icon={LayoutGrid} size="lg" />}
         onDismiss={hideSteps}
       >
-        <View>
+        <View style={styles.steps}>
           {steps.map((step, index) => (
             <NumberedStep
               key={step}
@@ -62,3 +63,7 @@ export function AddWidgetButton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  steps: { marginBottom: SPACING.md },
+});

@@ -55,7 +55,7 @@ export function WidgetOptions(): ReactElement {
               key={field}
               icon={icon}
               title={title}
-              subtitle={isOnlyItem ? 'One item always stays on' : undefined}
+              subtitle={isOnlyItem ? 'One item stays on' : undefined}
               value={config[field]}
               isDisabled={isOnlyItem}
               onValueChange={(isShown) => updateWidget({ [field]: isShown })}

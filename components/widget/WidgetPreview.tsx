@@ -18,7 +18,7 @@ interface SizeMetrics {
 const SIZE_METRICS: Record<WidgetSize, SizeMetrics> = {
   small: { gaugeSize: 64, profileVariant: 'bodyStrong', statusVariant: 'meta' },
   medium: { gaugeSize: 60, profileVariant: 'bodyStrong', statusVariant: 'caption' },
-  large: { gaugeSize: 104, profileVariant: 'title', statusVariant: 'body' },
+  large: { gaugeSize: 104, profileVariant: 'subtitle', statusVariant: 'body' },
 };
 
 interface WidgetPreviewProps {
@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TWO_CELL_SIZE + 2 * (SPACING.lg + 1),
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.lg,
     borderWidth: 1,
     borderRadius: RADII.lg,
   },

@@ -14,7 +14,7 @@ test('locked, on a phone without a CPU cap', async ({ app, openApp, capture }) =
 
 test('everything off', async ({ app, openApp, capture }) => {
   await openApp('/extras', { tier: 'ultimate' });
-  await expect(app.getByText('None yet')).toBeVisible();
+  await expect(app.getByText('No device has connected yet')).toBeVisible();
   await capture('extras-off');
 });
 

@@ -19,7 +19,7 @@ test('Stopped, with one item left', async ({ app, openApp, capture }) => {
   await openApp('/widget', { device: { isEngineEnabled: false } });
   await app.getByRole('switch', { name: 'Battery %' }).click();
   await app.getByRole('switch', { name: 'Profile' }).click();
-  await expect(app.getByText('One item always stays on')).toBeVisible();
+  await expect(app.getByText('One item stays on')).toBeVisible();
   await capture('widget-stopped');
 });
 
