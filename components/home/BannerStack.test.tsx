@@ -45,7 +45,7 @@ describe('the banners on Home', () => {
 
     await pressButton('Set up automatic switching');
 
-    expect(screen.getPathname()).toBe('/automatic-switching');
+    expect(screen).toHavePathname('/automatic-switching');
   });
 
   it('do not ask for the set-up for a component that is not managed', async () => {

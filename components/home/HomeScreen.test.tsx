@@ -52,7 +52,7 @@ describe('the summary', () => {
 
     await pressButton('Profile: Balanced');
 
-    expect(screen.getPathname()).toBe('/profiles');
+    expect(screen).toHavePathname('/profiles');
   });
 });
 
@@ -103,7 +103,7 @@ describe('the component tiles', () => {
 
     await pressButton('WiFi: On');
 
-    expect(screen.getPathnameWithParams()).toBe('/rules?component=wifi');
+    expect(screen).toHavePathnameWithParams('/rules?component=wifi');
   });
 
   it('open Upgrade for brightness on the free tier', async () => {
@@ -111,7 +111,7 @@ describe('the component tiles', () => {
 
     await pressButton('Brightness: Needs Plus');
 
-    expect(screen.getPathnameWithParams()).toBe('/upgrade?feature=brightness');
+    expect(screen).toHavePathnameWithParams('/upgrade?feature=brightness');
   });
 });
 

@@ -29,7 +29,7 @@ describe('Profiles', () => {
 
     await pressControl('button', 'Rules of Aggressive');
 
-    expect(screen.getPathnameWithParams()).toBe('/rules?profile=aggressive');
+    expect(screen).toHavePathnameWithParams('/rules?profile=aggressive');
     expect(phone.app.runtime.store.getState().settings.activeProfileId).toBe('default');
   });
 
@@ -38,7 +38,7 @@ describe('Profiles', () => {
 
     await pressControl('button', /^Custom/);
 
-    expect(screen.getPathnameWithParams()).toBe('/rules?profile=custom');
+    expect(screen).toHavePathnameWithParams('/rules?profile=custom');
   });
 
   it('applies saved Custom rules again after a preset', async () => {

@@ -32,7 +32,7 @@ describe('the drawer', () => {
 
     await openFromMenu('App Controls, locked, needs Ultimate');
 
-    expect(screen.getPathnameWithParams()).toBe('/upgrade?feature=appControls');
+    expect(screen).toHavePathnameWithParams('/upgrade?feature=appControls');
   });
 
   it('opens a paid screen that the tier includes', async () => {
@@ -40,7 +40,7 @@ describe('the drawer', () => {
 
     await openFromMenu('Places');
 
-    expect(screen.getPathname()).toBe('/places');
+    expect(screen).toHavePathname('/places');
   });
 
   it('goes back to Home, not to the previous drawer screen', async () => {
@@ -50,7 +50,7 @@ describe('the drawer', () => {
 
     act(() => router.back());
 
-    expect(screen.getPathname()).toBe('/');
+    expect(screen).toHavePathname('/');
   });
 });
 
@@ -60,7 +60,7 @@ describe('an unknown link', () => {
 
     await pressButton('Go to Home');
 
-    expect(screen.getPathname()).toBe('/');
+    expect(screen).toHavePathname('/');
   });
 });
 
