@@ -3,19 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { SwitchIndicator, Text, Touchable } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/design';
-import { STATUS_NAMES } from '@/constants/labels';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
 import { useTheme } from '@/hooks/useTheme';
+import { formatEngineStatus } from '@/lib/format/engineText';
 import type { AppState } from '@/lib/store/appState';
 
 function selectStatusText({ settings, snapshot, engine }: AppState): string {
-  if (!settings.engineEnabled) return STATUS_NAMES.stopped;
-  if (snapshot?.isPaused) return 'Paused';
-  const statusName = STATUS_NAMES[engine?.status ?? 'idle'];
-  return engine?.status === 'saving' && engine.isLowBattery
-    ? `${statusName} · low battery`
-    : statusName;
+  return settings.engineEnabled && snapshot?.isPaused ? 'Paused' : formatEngineStatus(engine);
 }
 
 export function MasterSwitch(): ReactElement {

@@ -14,7 +14,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { formatRelativeDay } from '@/lib/format/date';
 import { formatDuration } from '@/lib/format/duration';
-import type { ScheduledEvent } from '@/types/engineSummary';
+import type { EngineStatus, ScheduledEvent } from '@/types/engineSummary';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -32,6 +32,13 @@ function describeDelay(epochMs: number, nowEpochMs: number): string {
   if (delayMs < millisecondsInDay)
     return `in ${formatDuration(delayMs)}`.replaceAll(' ', NO_BREAK_SPACE);
   return formatRelativeDay(epochMs, nowEpochMs);
+}
+
+function describeNoEvent(status: EngineStatus | undefined): { title: string; subtitle: string } {
+  if (status === 'syncing')
+    return { title: 'Syncing now', subtitle: 'Connected so that messages arrive' };
+  const subtitle = status === 'stopped' ? 'Automatic saving is off' : 'Set sync and night times';
+  return { title: 'No event coming up', subtitle };
 }
 
 export function NextEventCard(): ReactElement {
@@ -55,8 +62,7 @@ export function NextEventCard(): ReactElement {
         <ListRow
           icon={CalendarClock}
           tone="neutral"
-          title={status === 'syncing' ? 'Syncing now' : 'No event coming up'}
-          subtitle={status === 'stopped' ? 'Automatic saving is off' : 'Set sync and night times'}
+          {...describeNoEvent(status)}
           onPress={openSchedules}
         />
       )}

@@ -8,9 +8,9 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
 import type { BannerAction, BannerProps } from '@/components/ui';
 import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
-import { formatList } from '@/lib/format/list';
+import { formatComponentNames } from '@/lib/format/engineText';
 import type { Actions } from '@/lib/runtime/Runtime';
-import { getRule } from '@/lib/store/selectors';
+import { getRule, listRequestedComponents } from '@/lib/store/selectors';
 import { COMPONENTS, isRadio, type Component } from '@/types/component';
 import type { DeviceSnapshot } from '@/types/device';
 import type { EngineSummary } from '@/types/engineSummary';
@@ -25,12 +25,8 @@ export interface BannerContext {
   openSwitchingGuide: () => void;
 }
 
-function formatNames(components: Component[]): string {
-  return formatList(components.map((component) => INLINE_COMPONENT_NAMES[component]));
-}
-
 function describeAsOff(components: Component[]): string {
-  return `${upperFirst(formatNames(components))} ${components.length > 1 ? 'are' : 'is'} off`;
+  return `${upperFirst(formatComponentNames(components))} ${components.length > 1 ? 'are' : 'is'} off`;
 }
 
 function createPanelAction({ openPanel }: BannerContext, component: Component): BannerAction {
@@ -67,9 +63,7 @@ function createStateLossBanner(context: BannerContext): BannerProps | null {
 
 /** One banner covers all open requests of a direction. Its button serves them one at a time. */
 function createRequestBanner(context: BannerContext, isRestore: boolean): BannerProps | null {
-  const components = COMPONENTS.filter(
-    (component) => context.engine.components[component].userRequest?.isRestore === isRestore,
-  );
+  const components = listRequestedComponents(context.engine, isRestore);
   if (!components[0]) return null;
 
   const radioVerb = isRestore ? 'Turn on' : 'Turn off';
@@ -77,7 +71,7 @@ function createRequestBanner(context: BannerContext, isRestore: boolean): Banner
   return {
     tone: isRestore ? 'danger' : 'warning',
     icon: ShieldAlert,
-    title: `${components.every(isRadio) ? radioVerb : otherVerb} ${formatNames(components)}`,
+    title: `${components.every(isRadio) ? radioVerb : otherVerb} ${formatComponentNames(components)}`,
     message: isRestore
       ? "Android didn't let Voltnap switch back, so it needs your tap."
       : "That saves battery now, but Android doesn't let Voltnap do it.",
@@ -128,7 +122,7 @@ function createSetupBanner({ engine, openSwitchingGuide }: BannerContext): Banne
     title: 'Android needs your tap to switch',
     message: engine.doesWifiOffEndPrivilege
       ? 'Turning WiFi off stops Shizuku on this phone, so Voltnap asks you instead.'
-      : `With the Shizuku app or root, Voltnap switches ${formatNames(components)} by itself.`,
+      : `With the Shizuku app or root, Voltnap switches ${formatComponentNames(components)} by itself.`,
     action: { label: 'Set up automatic switching', onPress: openSwitchingGuide },
   };
 }

@@ -1,4 +1,3 @@
-import { STATUS_NAMES } from '@/constants/labels';
 import { isSameState } from '@/lib/engine/componentStates';
 import {
   areAppControlsUnlocked,
@@ -7,19 +6,15 @@ import {
   type EngineConfig,
 } from '@/lib/engine/config';
 import type { PassResult } from '@/lib/engine/runEnginePass';
+import { formatEngineStatus } from '@/lib/format/engineText';
 import type { UserData } from '@/lib/store/appState';
 import { selectActiveProfile } from '@/lib/store/selectors';
 import type { HostState } from '@/services/PowerSystem';
 import { COMPONENTS } from '@/types/component';
 import type { ComponentRecord } from '@/types/engineState';
-import type { EngineSummary } from '@/types/engineSummary';
 
 function isRestoreOutstanding(record: ComponentRecord): boolean {
   return record.pendingCommand !== null || !isSameState(record.observedState, record.baselineState);
-}
-
-function formatStatus({ status, isLowBattery }: EngineSummary): string {
-  return status === 'saving' && isLowBattery ? 'Saving · low battery' : STATUS_NAMES[status];
 }
 
 export function createHostState(
@@ -42,7 +37,7 @@ export function createHostState(
       arePlacesInUse(config) && config.places.some((place) => place.keepEnabledNetworks.length > 0),
     observedComponents,
     hasUnsavedEngineState: !isEngineStateSaved,
-    statusText: formatStatus(summary),
+    statusText: formatEngineStatus(summary),
     profileName: selectActiveProfile(data).name,
     widget: data.widget,
   };

@@ -1,18 +1,8 @@
-import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
-import { formatList } from '@/lib/format/list';
+import { formatComponentNames } from '@/lib/format/engineText';
+import { listRequestedComponents } from '@/lib/store/selectors';
 import type { Notice, NoticeKind } from '@/services/Notifier';
-import { COMPONENTS, isRadio, type Component } from '@/types/component';
+import { isRadio, type Component } from '@/types/component';
 import type { EngineSummary } from '@/types/engineSummary';
-
-function listNames(components: Component[]): string {
-  return formatList(components.map((component) => INLINE_COMPONENT_NAMES[component]));
-}
-
-function listRequestedComponents(summary: EngineSummary, isRestore: boolean): Component[] {
-  return COMPONENTS.filter(
-    (component) => summary.components[component].userRequest?.isRestore === isRestore,
-  );
-}
 
 function createSwitchRequestNotice(components: Component[]): Notice | null {
   if (components.length === 0) return null;
@@ -20,14 +10,14 @@ function createSwitchRequestNotice(components: Component[]): Notice | null {
   return {
     kind: 'switchRequest',
     components,
-    title: `${verb} ${listNames(components)} to save battery`,
+    title: `${verb} ${formatComponentNames(components)} to save battery`,
     body: 'Android needs your tap for this. Tap to open the switch.',
   };
 }
 
 function createFailedRestoreNotice(components: Component[]): Notice | null {
   if (components.length === 0) return null;
-  const names = listNames(components);
+  const names = formatComponentNames(components);
   return {
     kind: 'failedRestore',
     components,
@@ -43,7 +33,7 @@ function createStateLostNotice(components: Component[]): Notice | null {
   return {
     kind: 'stateLost',
     components,
-    title: `Did you mean to have ${listNames(components)} off?`,
+    title: `Did you mean to have ${formatComponentNames(components)} off?`,
     body: "Voltnap lost its record of what it switched, so it won't undo this. Tap to check.",
   };
 }
@@ -53,7 +43,7 @@ function createLowBatteryNotice(radios: Component[]): Notice | null {
   return {
     kind: 'lowBattery',
     title: 'Battery is low',
-    body: `Voltnap turned off ${listNames(radios)} to make it last.`,
+    body: `Voltnap turned off ${formatComponentNames(radios)} to make it last.`,
   };
 }
 

@@ -1,5 +1,6 @@
 import { BUILT_IN_SCHEDULES, INITIAL_CUSTOM_PROFILE, PRESETS } from '@/constants/presets';
-import type { Component } from '@/types/component';
+import { COMPONENTS, type Component } from '@/types/component';
+import type { EngineSummary } from '@/types/engineSummary';
 import type { ComponentRule, Profile, ProfileId } from '@/types/profile';
 import type { Schedule } from '@/types/schedule';
 
@@ -30,5 +31,12 @@ export function getRule(rules: ComponentRule[], component: Component): Component
 export function getLinkedSchedules(rule: ComponentRule, userSchedules: Schedule[]): Schedule[] {
   return [...BUILT_IN_SCHEDULES, ...userSchedules].filter((schedule) =>
     rule.scheduleIds.includes(schedule.id),
+  );
+}
+
+/** Returns the components that the user is asked to restore, or else to turn off or down. */
+export function listRequestedComponents(engine: EngineSummary, isRestore: boolean): Component[] {
+  return COMPONENTS.filter(
+    (component) => engine.components[component].userRequest?.isRestore === isRestore,
   );
 }
