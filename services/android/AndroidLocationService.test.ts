@@ -7,6 +7,7 @@ import { AndroidLocationService } from './AndroidLocationService';
 jest.mock('@react-native-community/netinfo', () => ({ fetch: jest.fn() }));
 jest.mock('expo-task-manager', () => ({
   defineTask: jest.fn(),
+  getTaskOptionsAsync: jest.fn(async () => null),
   isTaskRegisteredAsync: jest.fn(async () => true),
   unregisterTaskAsync: jest.fn(),
 }));
@@ -20,6 +21,7 @@ jest.mock('expo-location', () => ({
 }));
 
 const HOME = { id: 'home', lat: 52.5, lng: 13.4, radiusM: 150 };
+const HOME_REGION = { identifier: 'home', latitude: 52.5, longitude: 13.4, radius: 150 };
 const service = new AndroidLocationService();
 
 function createPosition(accuracy: number | null) {
@@ -33,9 +35,24 @@ test('registers one region per place, under the name of the defined task', async
   service.registerGeofenceTask();
   await service.setGeofences([HOME]);
   const [taskName] = jest.mocked(TaskManager.defineTask).mock.lastCall!;
-  expect(Location.startGeofencingAsync).toHaveBeenCalledWith(taskName, [
-    { identifier: 'home', latitude: 52.5, longitude: 13.4, radius: 150 },
-  ]);
+  expect(Location.startGeofencingAsync).toHaveBeenCalledWith(taskName, [HOME_REGION]);
+});
+
+describe('with a place registered by an earlier runtime', () => {
+  beforeEach(() => {
+    const regions = [{ ...HOME_REGION, notifyOnEnter: true, notifyOnExit: true }];
+    jest.mocked(TaskManager.getTaskOptionsAsync).mockResolvedValueOnce({ regions });
+  });
+
+  test('the same place is not registered again', async () => {
+    await service.setGeofences([HOME]);
+    expect(Location.startGeofencingAsync).not.toHaveBeenCalled();
+  });
+
+  test('a new radius replaces the registration', async () => {
+    await service.setGeofences([{ ...HOME, radiusM: 300 }]);
+    expect(Location.startGeofencingAsync).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('registration rejects while location is switched off', async () => {

@@ -1,6 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
+import { isEqual } from 'es-toolkit/predicate';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { z } from 'zod';
 
 import type { Geofence, LocationService } from '@/services/LocationService';
 import type { GeofenceEvent, LocationFix } from '@/types/place';
@@ -12,6 +14,23 @@ const MAX_CACHED_FIX_AGE_MS = 2 * 60_000;
 interface GeofenceTaskData {
   eventType: Location.LocationGeofencingEventType;
   region: Location.LocationRegion;
+}
+
+/** Parsing drops the fields that expo-location adds to each region. */
+const taskOptionsSchema = z.object({
+  regions: z.array(
+    z.object({
+      identifier: z.string(),
+      latitude: z.number(),
+      longitude: z.number(),
+      radius: z.number(),
+    }),
+  ),
+});
+
+async function areRegionsRegistered(regions: Location.LocationRegion[]): Promise<boolean> {
+  const options = await TaskManager.getTaskOptionsAsync<unknown>(GEOFENCE_TASK_NAME);
+  return isEqual(taskOptionsSchema.safeParse(options).data?.regions, regions);
 }
 
 /** Returns null for a position without an accuracy, which cannot be compared with a radius. */
@@ -52,15 +71,16 @@ export class AndroidLocationService implements LocationService {
     if (!(await Location.hasServicesEnabledAsync())) {
       throw new Error('Cannot register geofences while location is switched off');
     }
-    await Location.startGeofencingAsync(
-      GEOFENCE_TASK_NAME,
-      geofences.map(({ id, lat, lng, radiusM }) => ({
-        identifier: id,
-        latitude: lat,
-        longitude: lng,
-        radius: radiusM,
-      })),
-    );
+    const regions = geofences.map(({ id, lat, lng, radiusM }) => ({
+      identifier: id,
+      latitude: lat,
+      longitude: lng,
+      radius: radiusM,
+    }));
+    // A registration sends events, and an event can start a new runtime, which calls this again.
+    // Skipping an equal one ends that loop. expo-task-manager registers once per process by itself.
+    if (await areRegionsRegistered(regions)) return;
+    await Location.startGeofencingAsync(GEOFENCE_TASK_NAME, regions);
   }
 
   setGeofenceListener(listener: (event: GeofenceEvent) => Promise<void>): void {
