@@ -1,5 +1,5 @@
 import * as Battery from 'expo-battery';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, AppState, type AppStateStatus } from 'react-native';
 
 import type { HostState } from '@/services/PowerSystem';
 
@@ -152,8 +152,10 @@ describe('the change listener', () => {
     system.setChangeListener(listener);
     system.registerEngineTask();
     const runTask = () => registerTask.mock.lastCall![1]()(null);
-    const sendBatteryEvent = () =>
-      jest.mocked(Battery.addBatteryStateListener).mock.lastCall![0]({ batteryState: 1 });
+    const sendBatteryEvent = (appState: AppStateStatus) => {
+      AppState.currentState = appState;
+      return jest.mocked(Battery.addBatteryStateListener).mock.lastCall![0]({ batteryState: 1 });
+    };
     return { listener, runTask, sendAppState, sendBatteryEvent };
   }
 
@@ -175,8 +177,14 @@ describe('the change listener', () => {
     [false, 1],
   ])('with the service running %s, a battery event calls it %i times', async (isRunning, count) => {
     const { listener, sendBatteryEvent } = registerListener(isRunning);
-    await sendBatteryEvent();
+    await sendBatteryEvent('active');
     expect(listener).toHaveBeenCalledTimes(count);
+  });
+
+  test('does not run for a battery event in the background', async () => {
+    const { listener, sendBatteryEvent } = registerListener(false);
+    await sendBatteryEvent('background');
+    expect(listener).not.toHaveBeenCalled();
   });
 
   test('runs once when the app returns to the foreground', async () => {

@@ -9,6 +9,8 @@ export function subscribeToForegroundEvents(
   onEvent: () => Promise<void>,
 ): void {
   const reportUnlessServiceDoes = async (): Promise<void> => {
+    // In a runtime that started without an activity, expo-battery also reports in the background.
+    if (AppState.currentState !== 'active') return;
     if (!(await native.isServiceRunning())) await onEvent();
   };
   // The state listener fires on every battery broadcast, so it also covers the level.
