@@ -40,7 +40,7 @@ export class AndroidDeviceUi implements DeviceUi {
   async previewBrightness(scale: number | null): Promise<void> {
     this.previewScale = scale;
     if (scale === null) return Brightness.restoreSystemBrightnessAsync();
-    const systemBrightness = await this.access.readBrightnessShare();
+    const systemBrightness = await this.access.readBrightnessFraction();
     if (this.previewScale !== scale) return;
     await Brightness.setBrightnessAsync(Math.max(systemBrightness * scale, MIN_PREVIEW_BRIGHTNESS));
   }

@@ -128,8 +128,7 @@ export class CpuControl implements ShellControl {
     // `grep` exits with 2 if any file is unreadable, and still prints the others.
     const { output } = await shell.run(createCpuReadCommand());
     const policies = parseCpuPolicies(output);
-    const hasAnswered = output !== '';
-    if (hasAnswered) this.hasPolicies = policies.length > 0;
+    if (output !== '') this.hasPolicies = policies.length > 0;
     return policies;
   }
 }

@@ -23,7 +23,7 @@ const loweredSimSchema = z.object({ slotIndex: z.int().min(0), loweredMask: z.in
 
 /**
  * The allowed network types of the default data SIM. A SIM that Voltnap has lowered stays the one
- * that is read and set until its mask changes, so a switch of data SIM cannot strand it on 2G.
+ * that is read and set until its mask changes, so a switch of data SIM cannot leave it on 2G.
  */
 export class NetworkTypeControl implements ShellControl {
   private readonly loweredSim: StoredRecord<z.infer<typeof loweredSimSchema>>;

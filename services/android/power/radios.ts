@@ -12,11 +12,11 @@ const BluetoothState = { off: 10, on: 12 } as const;
 /** The values of `wifi_on` and `bluetooth_on` with which Android means to run the radio. */
 const WIFI_ON_SETTINGS: (number | null)[] = [1, 2];
 const BLUETOOTH_ON_SETTING = 1;
-const NO_ANSWER_EXIT_CODE = -1;
+const NO_RESULT_EXIT_CODE = -1;
 
 /**
  * Returns null for a transitional state. A radio that is off while its setting is on is in one too:
- * Android is booting, shutting down, restarting the radio or lending it to the hotspot.
+ * Android is booting, shutting down, restarting the radio or using it for the hotspot.
  */
 export function readRadioState(radio: Radio, snapshot: NativeSnapshot): RadioState | null {
   switch (radio) {
@@ -77,7 +77,7 @@ export async function switchRadio(
   for (const command of createRadioCommands(radio, isEnabled, native.apiLevel)) {
     const result = await shell.run(command);
     // Switching WiFi off can stop Shizuku before it answers, so only a snapshot can tell.
-    if (isSuccessful(result) || result.exitCode === NO_ANSWER_EXIT_CODE) return true;
+    if (isSuccessful(result) || result.exitCode === NO_RESULT_EXIT_CODE) return true;
   }
   return false;
 }

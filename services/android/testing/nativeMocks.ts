@@ -112,7 +112,7 @@ export function mockSystemAccess(): Mocked<NativeSystemAccess> {
   return jest.mocked<NativeSystemAccess>({
     packageId: 'app.voltnap',
     is24HourFormat: jest.fn(() => true),
-    readBrightnessShare: jest.fn(async () => 0.8),
+    readBrightnessFraction: jest.fn(async () => 0.8),
     hasUsageAccess: jest.fn(async () => false),
     hasBatteryExemption: jest.fn(async () => false),
     getBluetoothPermission: jest.fn<NativeSystemAccess['getBluetoothPermission']>(),
