@@ -4,8 +4,8 @@ export type Geofence = Pick<Place, 'id' | 'lat' | 'lng' | 'radiusM'>;
 
 export interface LocationService {
   /**
-   * Replaces the registered geofences; an empty list stops geofencing. Each registration repeats
-   * an enter or exit event per geofence. Rejects when Android refuses the registration.
+   * Replaces the registered geofences; an empty list stops geofencing. A changed list repeats an
+   * enter or exit event per geofence, and an unchanged one may. Rejects when Android refuses the registration.
    */
   setGeofences(geofences: Geofence[]): Promise<void>;
   /** Sets the receiver of geofence events. The background task lasts until its promise settles. */

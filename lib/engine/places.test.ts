@@ -129,6 +129,16 @@ describe('without location', () => {
     expect(getSummary(phone).isLocationOff).toBe(true);
   });
 
+  it('registers again after location was off between two passes', async () => {
+    const phone = await startPlacesPhone();
+    const setGeofences = jest.spyOn(phone.app.location, 'setGeofences');
+    await Promise.all([
+      phone.setPermissions({ location: 'denied' }),
+      phone.setPermissions({ location: 'granted' }),
+    ]);
+    expect(setGeofences.mock.calls.map(([geofences]) => geofences.length)).toEqual([0, 1]);
+  });
+
   it('repeats a failed registration at the next unlock', async () => {
     const phone = await startPlacesPhone([HOME], { device: { locationMode: 'failing' } });
     await phone.update({ locationMode: 'working', screen: 'off' });

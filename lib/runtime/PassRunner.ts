@@ -52,6 +52,10 @@ export class PassRunner {
     await Promise.all(result.commands.map((command) => this.sendCommand(command)));
     if (result.shouldReconnectBluetooth) await services.system.reconnectBluetoothDevice();
     await this.notifyUser(snapshot, result);
+    // Android drops every geofence when location is switched off, however briefly.
+    if (batch.queuedSnapshots.some(({ isLocationAvailable }) => !isLocationAvailable)) {
+      await this.geofences.update(config, false);
+    }
     const hasLocationChanged = await this.geofences.update(config, snapshot.isLocationAvailable);
     await database.saveHistory();
     return result.commands.length > 0 || hasNewObservedComponents || hasLocationChanged;
