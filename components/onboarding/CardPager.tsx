@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Onboarding, { type PageData } from 'react-native-onboarding-swiper';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/design';
@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { CardHeading, CardMessage } from './CardText';
 import { Illustration } from './Illustration';
+import { useControlledSwiper } from './useControlledSwiper';
 import type { OnboardingFlow } from './useOnboardingFlow';
 
 /** The height that the longest card's text needs at the normal text size. */
@@ -27,19 +28,16 @@ interface CardPagerProps {
 /** The swipeable cards. It follows `flow.cardIndex`, and reports each swipe to `flow`. */
 export function CardPager({ flow, width, height }: CardPagerProps): ReactElement {
   const { colors } = useTheme();
-  const swiperRef = useRef<Onboarding>(null);
+  const { swiperRef, onPageVisible, onDragStart } = useControlledSwiper(
+    flow.cardIndex,
+    width,
+    flow.showCard,
+  );
   const illustrationHeight = clamp(
     height - TEXT_HEIGHT * useFontScale(),
     MIN_ILLUSTRATION_HEIGHT,
     Math.max(height * 0.6, MIN_ILLUSTRATION_HEIGHT),
   );
-
-  // A new `width` moves the page offsets, so it scrolls too.
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
-      swiperRef.current?.goToPage(flow.cardIndex, !isMotionReduced),
-    );
-  }, [flow.cardIndex, width]);
 
   const pages = flow.cards.map((card, index): CardPage => {
     const status = flow.getCardStatus(index);
@@ -71,12 +69,13 @@ export function CardPager({ flow, width, height }: CardPagerProps): ReactElement
     <Onboarding
       ref={swiperRef}
       pages={pages}
-      pageIndexCallback={flow.showCard}
+      pageIndexCallback={onPageVisible}
       showPagination={false}
       controlStatusBar={false}
       transitionAnimationDuration={0}
       flatlistProps={{
         testID: 'onboarding-pager',
+        onScrollBeginDrag: onDragStart,
         renderItem: renderPage,
         getItemLayout: (_pages, index) => ({ index, length: width, offset: width * index }),
         initialNumToRender: pages.length,

@@ -25,7 +25,7 @@ async function pressButtons(...names: string[]): Promise<void> {
   }
 }
 
-function swipeToCard(index: number): void {
+function scrollToCard(index: number): void {
   fireEvent(screen.getByTestId('onboarding-pager'), 'viewableItemsChanged', {
     viewableItems: [{ index }],
   });
@@ -78,11 +78,20 @@ describe('Onboarding', () => {
 
   it('marks a card as skipped when the user swipes back to it', async () => {
     await renderOnboarding();
-    swipeToCard(2);
+    scrollToCard(2);
 
-    swipeToCard(1);
+    scrollToCard(1);
 
     expect(screen.getByText('Skipped')).toBeOnTheScreen();
+  });
+
+  it('ignores the cards that the scroll to the last card passes', async () => {
+    await renderOnboarding();
+    await pressButtons('Skip');
+
+    scrollToCard(2);
+
+    expect(screen.getByRole('progressbar', { name: 'Step 5 of 5' })).toBeOnTheScreen();
   });
 
   it('has no location card while Places is locked', async () => {

@@ -45,7 +45,7 @@ export function SwitchingCard(): ReactElement {
           free Shizuku app or root lets it switch alone.
         </Text>
         <Button
-          label={status.shizuku === 'notInstalled' ? 'Set it up' : 'Continue set-up'}
+          label={status.shizuku === 'notInstalled' ? 'Set it up' : 'Continue'}
           onPress={openGuide}
         />
       </View>

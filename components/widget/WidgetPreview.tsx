@@ -21,6 +21,9 @@ const SIZE_METRICS: Record<WidgetSize, SizeMetrics> = {
   large: { gaugeSize: 104, profileVariant: 'subtitle', statusVariant: 'body' },
 };
 
+/** The preview is narrower than a placed widget, so it limits large text. */
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
+
 interface WidgetPreviewProps {
   config: WidgetConfig;
   content: WidgetContent;
@@ -51,14 +54,14 @@ export function WidgetPreview({ config, content }: WidgetPreviewProps): ReactEle
         {showBattery && <BatteryGauge batteryPct={content.batteryPct} size={gaugeSize} />}
         <View style={size === 'small' ? styles.centeredText : styles.leadingText}>
           {showProfile && (
-            <Text variant={profileVariant} color="onHeader" numberOfLines={1}>
+            <Text variant={profileVariant} color="onHeader" {...TEXT_PROPS}>
               {content.profileName}
             </Text>
           )}
           <Text
             variant={statusVariant}
             color={content.isPaused ? 'onHeaderWarning' : 'onHeaderSecondary'}
-            numberOfLines={1}
+            {...TEXT_PROPS}
           >
             {content.statusText}
           </Text>
