@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { NumberField, SwitchRow } from '@/components/ui';
-import { SPACING } from '@/constants/design';
 
 import type { RuleFormValues } from './ruleForm';
 
@@ -26,24 +24,18 @@ export function AutoDisableSetting(): ReactElement {
         onValueChange={(isEnabled) => onChange(isEnabled ? initialText : null)}
       />
       {value !== null && (
-        <View style={styles.field}>
-          <NumberField
-            ref={ref}
-            label="No network for"
-            unit="min"
-            value={value}
-            error={error?.message}
-            // Save expands a collapsed section for its error, which mounts this field.
-            autoFocus={error !== undefined}
-            onChangeText={onChange}
-            onBlur={onBlur}
-          />
-        </View>
+        <NumberField
+          ref={ref}
+          label="No network for"
+          unit="min"
+          value={value}
+          error={error?.message}
+          // Save expands a collapsed section for its error, which mounts this field.
+          autoFocus={error !== undefined}
+          onChangeText={onChange}
+          onBlur={onBlur}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { marginBottom: SPACING.sm },
-});

@@ -32,7 +32,7 @@ export function NeedsUserNotice({ component }: { component: Component }): ReactE
     <Banner
       tone="warning"
       icon={Hand}
-      title="Each switch needs your tap"
+      title="Needs your tap"
       message={`Android doesn't let Voltnap switch ${INLINE_COMPONENT_NAMES[component]} by itself, so syncs don't run either.`}
       action={{
         label: 'Set up',
@@ -60,7 +60,7 @@ export function NoSyncNotice({
       tone="warning"
       icon={TriangleAlert}
       title="Messages will wait"
-      message={`With no interval, ${INLINE_COMPONENT_NAMES[component]} never reconnects to sync while this rule keeps it off.`}
+      message={`With no interval, ${INLINE_COMPONENT_NAMES[component]} won't sync while this rule keeps it off.`}
     />
   );
 }

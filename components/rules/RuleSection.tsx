@@ -42,7 +42,7 @@ export function RuleSection({
   }
 
   return (
-    <Card isPadded={false} role="group" aria-label={name} testID={`rule-${component}`}>
+    <Card isPadded={false} role="group" aria-label={name}>
       <View style={styles.header}>
         <Touchable
           aria-label={`${name}. ${summary}`}
@@ -93,7 +93,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
   title: { flexShrink: 1 },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

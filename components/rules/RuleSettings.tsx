@@ -29,7 +29,7 @@ export function RuleSettings({ rule, linkedSchedules }: RuleSettingsProps): Reac
   const savingAction = isRadio(component) ? DISABLE_ACTION : LOWER_ACTION;
 
   return (
-    <View>
+    <View style={styles.settings}>
       <View style={styles.screenOffAction}>
         <Text>When screen off</Text>
         <SegmentedControl
@@ -65,5 +65,6 @@ export function RuleSettings({ rule, linkedSchedules }: RuleSettingsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  screenOffAction: { gap: SPACING.sm, marginBottom: SPACING.lg },
+  settings: { gap: SPACING.xs },
+  screenOffAction: { gap: SPACING.sm, marginBottom: SPACING.md },
 });

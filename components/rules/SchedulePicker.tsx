@@ -42,7 +42,7 @@ export function SchedulePicker({
 
   return (
     <>
-      <SectionHeading title="Built-in sync, every" />
+      <SectionHeading title="Built-in sync interval" />
       <SegmentedControl
         label="Built-in sync interval"
         options={BUILT_IN_OPTIONS}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, Card, COMPONENT_ICONS, ListRow, LockBadge } from '@/components/ui';
+import { BadgeRow, Card, COMPONENT_ICONS, ListRow, LockBadge } from '@/components/ui';
 import { COMPONENT_NAMES } from '@/constants/labels';
 import { REQUIRED_PERMISSIONS, type ComponentAvailability } from '@/hooks/useComponentAvailability';
 import { useFeatureLock } from '@/hooks/useFeatureLock';
@@ -24,28 +24,21 @@ export function UnavailableSection({ component, cause }: UnavailableSectionProps
   } as const;
 
   return (
-    <Card isPadded={false} testID={`rule-${component}`}>
+    <Card isPadded={false}>
       {cause === 'locked' && (
-        <ListRow
-          {...rowProps}
-          subtitle="Dim at low battery"
-          trailing={<LockBadge tier={brightnessLock.requiredTier} />}
-          onPress={brightnessLock.openUpgrade}
-        />
+        <ListRow {...rowProps} onPress={brightnessLock.openUpgrade}>
+          <BadgeRow>
+            <LockBadge tier={brightnessLock.requiredTier} />
+          </BadgeRow>
+        </ListRow>
       )}
       {cause === 'needsPermission' && permission && (
         <ListRow
           {...rowProps}
-          subtitle="Unavailable without your permission"
-          trailing={
-            <Button
-              label="Allow"
-              aria-label={`Allow ${COMPONENT_NAMES[component]} control`}
-              variant="soft"
-              isDisabled={requestedName !== null}
-              onPress={() => void requestPermission(permission)}
-            />
-          }
+          subtitle="Unavailable · tap to give permission"
+          subtitleColor="warning"
+          isDisabled={requestedName === permission}
+          onPress={() => void requestPermission(permission)}
         />
       )}
       {cause === 'unsupported' && (

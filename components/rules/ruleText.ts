@@ -21,7 +21,7 @@ export function summarizeRule(rule: RuleFields, linkedSchedules: Schedule[]): st
   const state = isRadio(rule.component) ? 'Off' : 'Lower';
   const trigger = findMainTrigger(rule, linkedSchedules);
   return trigger
-    ? `${state} ${trigger}, and at ${rule.lowBatteryThreshold}%`
+    ? `${state} ${trigger}, and\u00a0at\u00a0${rule.lowBatteryThreshold}%`
     : `${state} at ${rule.lowBatteryThreshold}% battery`;
 }
 

@@ -12,6 +12,8 @@ import { listSyncMinutes, type DayWindow } from '@/lib/schedules/dayWindows';
 import { SCHEDULE_APPEARANCES } from './scheduleAppearance';
 
 const STRIP_HEIGHT = 32;
+const SYNC_MARK_HEIGHT = 14;
+const SYNC_MARK_TOP = (STRIP_HEIGHT - SYNC_MARK_HEIGHT) / 2;
 const SYNC_MARK_MINUTES = 6;
 /** A shorter window is narrower than its icon. */
 const MIN_ICON_MINUTES = 100;
@@ -46,7 +48,9 @@ export function DayStrip({ windows, currentMinute, label }: DayStripProps): Reac
   const { colors } = useTheme();
   const axisLabels = useTimeFormat().is24Hour ? AXIS_LABELS_24_HOUR : AXIS_LABELS_12_HOUR;
   const syncPath = listSyncMinutes(windows)
-    .map((minute) => `M${minute} 0h${SYNC_MARK_MINUTES}v1H${minute}z`)
+    .map(
+      (minute) => `M${minute} ${SYNC_MARK_TOP}h${SYNC_MARK_MINUTES}v${SYNC_MARK_HEIGHT}H${minute}z`,
+    )
     .join('');
   const blockWindows = ['night', 'peak'].flatMap((type) =>
     windows.filter(({ schedule }) => schedule.type === type),
@@ -58,7 +62,7 @@ export function DayStrip({ windows, currentMinute, label }: DayStripProps): Reac
         <Svg
           width="100%"
           height={STRIP_HEIGHT}
-          viewBox={`0 0 ${MINUTES_PER_DAY} 1`}
+          viewBox={`0 0 ${MINUTES_PER_DAY} ${STRIP_HEIGHT}`}
           preserveAspectRatio="none"
         >
           <Path d={syncPath} fill={colors.primary} />

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 
@@ -6,17 +5,11 @@ import { Card, EmptyState, SectionHeading } from '@/components/ui';
 import { useAppState } from '@/hooks/useAppState';
 import { selectActiveProfile } from '@/lib/store/selectors';
 
-import { ScheduleCard } from './ScheduleCard';
-import { SwipeToDelete } from './SwipeToDelete';
-import { useDeleteSchedule } from './useDeleteSchedule';
-
-const DELETE_ACTION = { name: 'delete', label: 'Delete' };
+import { SwipeableScheduleCard } from './SwipeableScheduleCard';
 
 export function UserScheduleList(): ReactElement {
-  const router = useRouter();
   const schedules = useAppState((state) => state.schedules);
   const activeProfile = useAppState(selectActiveProfile);
-  const deleteSchedule = useDeleteSchedule();
 
   return (
     <>
@@ -33,17 +26,11 @@ export function UserScheduleList(): ReactElement {
         </Card>
       )}
       {schedules.map((schedule) => (
-        <SwipeToDelete key={schedule.id} onDelete={() => void deleteSchedule(schedule.id)}>
-          <ScheduleCard
-            schedule={schedule}
-            activeProfile={activeProfile}
-            onPress={() => router.navigate({ pathname: '/schedule', params: { id: schedule.id } })}
-            accessibilityActions={[DELETE_ACTION]}
-            onAccessibilityAction={({ nativeEvent }) => {
-              if (nativeEvent.actionName === DELETE_ACTION.name) void deleteSchedule(schedule.id);
-            }}
-          />
-        </SwipeToDelete>
+        <SwipeableScheduleCard
+          key={schedule.id}
+          schedule={schedule}
+          activeProfile={activeProfile}
+        />
       ))}
     </>
   );

@@ -27,6 +27,8 @@ import { selectActiveProfile } from '@/lib/store/selectors';
 import type { Profile } from '@/types/profile';
 import type { Schedule } from '@/types/schedule';
 
+const NO_EFFECTS: SaveEffects = { isPresetCopied: false, descriptions: [] };
+
 export interface ScheduleFormState {
   form: UseFormReturn<ScheduleFormValues, unknown, Schedule>;
   values: ScheduleFormValues;
@@ -64,8 +66,11 @@ export function useScheduleForm(
   const hasEdits = !isEqual(values, initialValues);
   const guard = useDiscardGuard(hasEdits);
   const replaceGuard = useReplaceCustomGuard();
+  const isUnchanged = storedSchedule !== undefined && !hasEdits;
   const draft = toSchedule(values, initialSchedule);
-  const saveEffects = getSaveEffects(profile, draft, values.components, schedules);
+  const saveEffects = isUnchanged
+    ? NO_EFFECTS
+    : getSaveEffects(profile, draft, values.components, schedules);
 
   // An error can depend on several fields, so after a refusal each edit validates all of them.
   const { trigger } = form;
@@ -84,11 +89,10 @@ export function useScheduleForm(
     guard.leaveScreen();
   }
 
-  const submitForm = form.handleSubmit(
-    (schedule) =>
-      replaceGuard.requestSave(() => saveSchedule(schedule), saveEffects.isPresetCopied),
-    onInvalid,
-  );
+  const submitForm = form.handleSubmit((schedule) => {
+    if (isUnchanged) guard.leaveScreen();
+    else replaceGuard.requestSave(() => saveSchedule(schedule), saveEffects.isPresetCopied);
+  }, onInvalid);
 
   return { form, values, profile, saveEffects, guard, replaceGuard, submitForm };
 }

@@ -15,10 +15,15 @@ export const SCHEDULE_TYPE_NAMES: Record<Schedule['type'], string> = {
 
 const SHORT_COMPONENT_NAMES = { ...INLINE_COMPONENT_NAMES, mobileData: 'data' };
 
+/** A no-break space keeps "AM" and "PM" on the line of their time. */
+function formatTime(timeOfDay: string, is24Hour: boolean): string {
+  return formatTimeOfDay(timeOfDay, is24Hour).replace(' ', '\u00a0');
+}
+
 /** Formats the hours as "23:00 – 07:00", "all day" or "24 h from 07:00". */
 export function formatHours({ startTime, endTime }: DailyHours, is24Hour: boolean): string {
-  const startText = formatTimeOfDay(startTime, is24Hour);
-  if (startTime !== endTime) return `${startText} – ${formatTimeOfDay(endTime, is24Hour)}`;
+  const startText = formatTime(startTime, is24Hour);
+  if (startTime !== endTime) return `${startText} – ${formatTime(endTime, is24Hour)}`;
   return startTime === '00:00' ? 'all day' : `24 h from ${startText}`;
 }
 
