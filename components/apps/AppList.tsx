@@ -31,7 +31,7 @@ export function AppList({ appIndex }: { appIndex: IndexedApp[] }): ReactElement 
     <EmptyState
       icon={SearchX}
       title="No matching apps"
-      message="Check the spelling, or try part of the name."
+      message="Try a shorter part of the name."
       action={{ label: 'Show all apps', onPress: () => updateQuery('') }}
     />
   ) : (
@@ -63,7 +63,7 @@ export function AppList({ appIndex }: { appIndex: IndexedApp[] }): ReactElement 
         )}
         // Without the header, the results fit above the keyboard.
         ListHeaderComponent={isSearching ? null : AppListHeader}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // The default would scroll to keep a row in position while the results change.
@@ -77,4 +77,5 @@ export function AppList({ appIndex }: { appIndex: IndexedApp[] }): ReactElement 
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  emptyState: { paddingTop: SPACING.xxl },
 });

@@ -18,7 +18,7 @@ export function TrainingCard(): ReactElement {
       <ListCard>
         <SwitchRow
           title="Training"
-          subtitle="Ask when an app opens with mobile data off"
+          subtitle="Asks when you open an app and data is off"
           icon={GraduationCap}
           value={isTraining}
           onValueChange={(isEnabled) => void actions.setTrainingMode(isEnabled)}

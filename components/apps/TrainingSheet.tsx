@@ -30,7 +30,7 @@ export function TrainingSheet(): ReactElement | null {
         <Button label="Just now" variant="secondary" onPress={() => submitAnswer('justNow')} />
       </Columns>
       <Text variant="caption" color="textSecondary" isCentered>
-        Your answer applies to the whole phone while this app is open.
+        Applies to the whole phone while that app is open.
       </Text>
     </BottomSheet>
   );

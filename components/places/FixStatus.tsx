@@ -16,7 +16,7 @@ interface FixStatusProps {
   rule: Pick<Place, 'radiusM' | 'wifiInside'>;
 }
 
-/** Shows how far a new place is with its position: locating, failed, too rough or found. */
+/** Shows the state of the request for a new place's fix: pending, failed or resolved. */
 export function FixStatus({ fixQuery, rule }: FixStatusProps): ReactElement {
   const { data: fix, error, isFetching } = fixQuery;
   const locateAgain = (): void => void fixQuery.refetch();
@@ -41,19 +41,28 @@ export function FixStatus({ fixQuery, rule }: FixStatusProps): ReactElement {
     return <LocationOffBanner consequence="This place can't be saved yet." onRetry={locateAgain} />;
   }
 
-  const accuracyText = formatDistance(fix.accuracyM);
-  if (fix.accuracyM > rule.radiusM) {
-    return (
-      <Banner
-        tone="warning"
-        icon={TriangleAlert}
-        title={`Only accurate to ${accuracyText}`}
-        message="That's more than the radius, so WiFi may switch in the wrong spot. Widen the radius, or locate again."
-        action={{ label: 'Locate again', onPress: locateAgain }}
-      />
-    );
-  }
+  const isAccurate = fix.accuracyM <= rule.radiusM;
   return (
-    <PlaceSummary title="Where you are now" subtitle={`Accurate to ${accuracyText}`} rule={rule} />
+    <PlaceSummary
+      title="Where you are now"
+      subtitle={`${isAccurate ? 'Accurate' : 'Only accurate'} to ${formatDistance(fix.accuracyM)}`}
+      subtitleColor={isAccurate ? 'textSecondary' : 'warning'}
+      rule={rule}
+    />
+  );
+}
+
+/** Stands below the radius slider, so that appearing does not move the slider during a drag. */
+export function AccuracyWarning({ fixQuery, rule }: FixStatusProps): ReactElement | null {
+  const { data: fix, isFetching } = fixQuery;
+  if (!fix || isFetching || fix.accuracyM <= rule.radiusM) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={TriangleAlert}
+      title="This spot may be wrong"
+      message={`Your position could be ${formatDistance(fix.accuracyM)} out. Widen the radius, or locate again.`}
+      action={{ label: 'Locate again', onPress: () => void fixQuery.refetch() }}
+    />
   );
 }

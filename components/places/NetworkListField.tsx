@@ -59,7 +59,6 @@ export function NetworkListField({ control }: { control: Control<PlaceFormValues
                   onPress={() => names.onChange(names.value.filter((other) => other !== name))}
                 />
               }
-              style={styles.row}
             />
           ))}
         </View>
@@ -68,8 +67,7 @@ export function NetworkListField({ control }: { control: Control<PlaceFormValues
         <>
           {namesWithConnected.length > names.value.length && (
             <Button
-              label={`Add “${connectedName}”`}
-              aria-label={`Add “${connectedName}”, your current network`}
+              label={`Add “${connectedName}” (connected)`}
               variant="soft"
               icon={Wifi}
               onPress={() => names.onChange(namesWithConnected)}
@@ -100,7 +98,7 @@ export function NetworkListField({ control }: { control: Control<PlaceFormValues
         </>
       ) : (
         <Banner
-          tone="neutral"
+          tone="warning"
           icon={WifiOff}
           title="Unavailable"
           message="Android shares network names only with apps that may use your location."
@@ -115,7 +113,6 @@ export function NetworkListField({ control }: { control: Control<PlaceFormValues
 const styles = StyleSheet.create({
   // The 48 dp buttons overlap the card's padding and gaps, so that their icons align with its edge.
   list: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
-  row: { paddingVertical: 0 },
   draftLine: {
     flexDirection: 'row',
     alignItems: 'center',

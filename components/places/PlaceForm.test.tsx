@@ -98,11 +98,11 @@ describe('a new place', () => {
 
   it('warns about the accuracy of the fix until the radius covers it', async () => {
     await openScreen('/place', { device: { currentPosition: { lat, lng, accuracyM: 420 } } });
-    expect(screen.getByText(/^Only accurate to 420/)).toBeOnTheScreen();
+    expect(screen.getByText(/could be 420\sm out/)).toBeOnTheScreen();
 
     await act(async () => fireEvent(screen.getByLabelText('Radius'), 'valueChange', 450));
 
-    expect(screen.queryByText(/^Only accurate/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/could be 420\sm out/)).not.toBeOnTheScreen();
   });
 
   it('is refused by link too when there are 100 places', async () => {
@@ -153,7 +153,7 @@ describe('the network list', () => {
   it('adds the current network with one tap', async () => {
     const phone = await openOffice();
 
-    await pressControl('button', /your current network/);
+    await pressControl('button', 'Add “Home” (connected)');
     await pressControl('button', 'Save');
 
     expect(getAppState(phone).places[0]?.keepEnabledNetworks).toEqual(['Staff', 'Home']);

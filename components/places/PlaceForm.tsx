@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
@@ -11,8 +12,8 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import type { Place } from '@/types/place';
 
-import { DeletePlaceButton } from './DeletePlaceButton';
-import { FixStatus } from './FixStatus';
+import { DeletePlaceDialog } from './DeletePlaceDialog';
+import { AccuracyWarning, FixStatus } from './FixStatus';
 import { NetworkListField } from './NetworkListField';
 import {
   createPlaceId,
@@ -42,6 +43,8 @@ export function PlaceForm({ place }: { place: Place | undefined }): ReactElement
   const [radiusM, wifiInside] = useWatch({ control, name: ['radiusM', 'wifiInside'] });
   const rule = { radiusM, wifiInside };
   const guard = useDiscardGuard(formState.isDirty);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const deleteAction = { icon: Trash2, label: 'Delete place', onPress: () => setIsDeleting(true) };
 
   async function savePlace(values: PlaceFormValues): Promise<void> {
     if (!position) return;
@@ -58,6 +61,7 @@ export function PlaceForm({ place }: { place: Place | undefined }): ReactElement
     <Screen
       title={place ? 'Edit place' : 'New place'}
       navigationButton="close"
+      actions={place ? [deleteAction] : []}
       footer={
         <Columns>
           <Button label="Cancel" variant="secondary" onPress={guard.leaveScreen} />
@@ -93,9 +97,17 @@ export function PlaceForm({ place }: { place: Place | undefined }): ReactElement
       />
       <SectionHeading title="WiFi" />
       <WifiRuleFields control={control} />
+      <AccuracyWarning fixQuery={fixQuery} rule={rule} />
       <SectionHeading title="Keep enabled on networks" />
       <NetworkListField control={control} />
-      {place && <DeletePlaceButton place={place} onDeleted={guard.leaveScreen} />}
+      {place && (
+        <DeletePlaceDialog
+          place={place}
+          isVisible={isDeleting}
+          onClose={() => setIsDeleting(false)}
+          onDeleted={guard.leaveScreen}
+        />
+      )}
       <DiscardDialog guard={guard} />
     </Screen>
   );

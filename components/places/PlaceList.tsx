@@ -20,6 +20,7 @@ export function PlaceList(): ReactElement {
   const inactiveNotice = useInactiveRuleNotice('wifi');
   // "Add current place" asks for the permission on first use, so there is nothing to warn about.
   const isFirstUse = places.length === 0 && isUndetermined;
+  const isInEffect = places.length > 0 && !isLocationOff && !inactiveNotice;
 
   return (
     <>
@@ -30,14 +31,15 @@ export function PlaceList(): ReactElement {
         />
       )}
       {inactiveNotice && <Banner tone="warning" icon={CirclePause} {...inactiveNotice} />}
-      {places.length === 0 ? (
+      {places.length === 0 && (
         <EmptyState
           icon={MapPin}
           tone="primary"
           title="No places yet"
           message="Add a place where you use WiFi, such as home. WiFi then comes on there and stays off everywhere else."
         />
-      ) : (
+      )}
+      {isInEffect && (
         <Text variant="caption" color="textSecondary" style={styles.explanation}>
           {describeOutsideRule(places)} Your location stays on this phone.
         </Text>

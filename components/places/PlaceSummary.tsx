@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Card, ListRow } from '@/components/ui';
+import type { ColorName } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 import type { Place } from '@/types/place';
 
@@ -10,6 +11,7 @@ import { PlaceRings } from './PlaceRings';
 interface PlaceSummaryProps {
   title: string;
   subtitle: string;
+  subtitleColor?: ColorName;
   rule: Pick<Place, 'radiusM' | 'wifiInside'>;
   isLocating?: boolean;
 }
@@ -18,6 +20,7 @@ interface PlaceSummaryProps {
 export function PlaceSummary({
   title,
   subtitle,
+  subtitleColor,
   rule,
   isLocating = false,
 }: PlaceSummaryProps): ReactElement {
@@ -28,6 +31,7 @@ export function PlaceSummary({
       <ListRow
         title={title}
         subtitle={subtitle}
+        subtitleColor={subtitleColor}
         leading={<PlaceRings radiusM={rule.radiusM} tone={tone} size={60} />}
         trailing={isLocating && <ActivityIndicator aria-hidden color={colors.primary} />}
       />

@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Upgrade } from '@/hooks/useUpgrade';
 import type { PaidTier, Tier } from '@/types/settings';
 
+import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { TierFeatureList } from './TierFeatureList';
 
 const TIER_DETAILS: Record<PaidTier, { icon: LucideIcon; tone: Tone; billingTerm: string }> = {
@@ -83,6 +84,7 @@ export function TierCard({
           onPress={() => sendRequest(tier)}
         />
       )}
+      {isOwned && tier === 'ultimate' && <ManageSubscriptionButton />}
       {tier === 'ultimate' && (
         <Text variant="caption" color="textSecondary" isCentered>
           Renews yearly until you cancel it in Google&nbsp;Play.

@@ -62,7 +62,7 @@ export function TierFeatureList({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10 },
+  list: { gap: 10, paddingBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   // As wide as the IconTile above it, so that the text lines up with the tier's name.
   icon: { width: 36, alignItems: 'center' },

@@ -31,7 +31,7 @@ export function UpgradeHero(props: UpgradeHeroProps): ReactElement {
       </Text>
       <Text variant="caption" color="onHeaderSecondary">
         {props.ownedTier === 'free'
-          ? 'Profiles, schedules and the log are always free.'
+          ? 'Profiles, schedules and the log stay free.'
           : 'Thank you for supporting Voltnap.'}
       </Text>
     </View>

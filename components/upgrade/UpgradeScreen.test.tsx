@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import type { Role } from 'react-native';
+import { Linking, type Role } from 'react-native';
 
 import type { FakePhone } from '@/dev/FakePhone';
 import { getAppState } from '@/dev/testing/phoneHelpers';
@@ -65,6 +65,15 @@ describe('Upgrade', () => {
     await renderApp('/upgrade', { tier: 'ultimate' });
 
     expect(screen.queryByRole('button', { name: /^Get/ })).not.toBeOnTheScreen();
+  });
+
+  it("leads an owner of Ultimate to Google Play's subscriptions page", async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderApp('/upgrade', { tier: 'ultimate' });
+
+    await pressControl('button', 'Manage subscription');
+
+    expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
   });
 });
 

@@ -24,7 +24,7 @@ export const FEATURE_DETAILS: Record<PaidFeature, FeatureDetails> = {
   brightness: { name: 'Smart brightness', benefit: 'Dims by battery level or by time', icon: Sun },
   appControls: {
     name: 'App Controls',
-    benefit: 'Connect app by app, with training',
+    benefit: 'Rules per app, with training',
     icon: LayoutGrid,
     pathname: '/apps',
   },
