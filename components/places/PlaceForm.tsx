@@ -8,7 +8,6 @@ import { useActions } from '@/hooks/useActions';
 import { useCurrentFix } from '@/hooks/useCurrentFix';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
-import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import type { Place } from '@/types/place';
 
@@ -28,13 +27,12 @@ import { WifiRuleFields } from './WifiRuleFields';
 
 /** Edits `place`. Without one, it locates the phone and adds a place there. */
 export function PlaceForm({ place }: { place: Place | undefined }): ReactElement {
-  const { clock } = useServices();
   const actions = useActions();
   const { showToast } = useToast();
   const { missingPermission } = useLocationAccess();
   const fixQuery = useCurrentFix(!place && missingPermission !== 'location');
   const position = place ?? fixQuery.data;
-  const [placeId] = useState(() => place?.id ?? createPlaceId(clock.getEpochMs()));
+  const [placeId] = useState(() => place?.id ?? createPlaceId());
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(placeFormSchema),

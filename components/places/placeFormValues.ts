@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
+import { randomInt } from 'es-toolkit/math';
 import { z } from 'zod';
 
 import { normalizeNetworkName } from '@/lib/networkNames';
@@ -37,7 +38,6 @@ export function toPlace(values: PlaceFormValues, id: string, { lat, lng }: Posit
   return { ...fields, id, lat, lng, keepEnabledNetworks };
 }
 
-/** The random part keeps IDs unique when the clock repeats a value. */
-export function createPlaceId(epochMs: number): string {
-  return `${epochMs.toString(36)}-${Math.random().toString(36).slice(2)}`;
+export function createPlaceId(): string {
+  return `place-${randomInt(Number.MAX_SAFE_INTEGER).toString(36)}`;
 }
