@@ -8,6 +8,7 @@ import { Card, COMPONENT_ICONS, Icon, IconTile, Switch, Text, Touchable } from '
 import { SPACING } from '@/constants/design';
 import { COMPONENT_NAMES } from '@/constants/labels';
 import { useAppState } from '@/hooks/useAppState';
+import { useFontScale } from '@/hooks/useFontScale';
 import { getLinkedSchedules } from '@/lib/store/selectors';
 import type { Component } from '@/types/component';
 
@@ -15,6 +16,9 @@ import type { RuleFormValues } from './ruleForm';
 import { NeedsUserNotice, NetworkRiskNotice } from './RuleNotices';
 import { RuleSettings } from './RuleSettings';
 import { describeDisabledRule, summarizeRule } from './ruleText';
+
+/** Larger text needs the width of the tile. */
+const MAX_ICON_TILE_FONT_SCALE = 1.5;
 
 interface RuleSectionProps {
   component: Component;
@@ -33,6 +37,7 @@ export function RuleSection({
   const rule = useWatch({ control, name: component });
   const userSchedules = useAppState((state) => state.schedules);
   const linkedSchedules = getLinkedSchedules({ ...rule, autoDisableMinutes: null }, userSchedules);
+  const hasIconTile = useFontScale() <= MAX_ICON_TILE_FONT_SCALE;
   const name = COMPONENT_NAMES[component];
   const summary = summarizeRule(rule, linkedSchedules);
 
@@ -50,7 +55,12 @@ export function RuleSection({
           onPress={onToggleExpanded}
           style={styles.disclosure}
         >
-          <IconTile icon={COMPONENT_ICONS[component]} tone={rule.enabled ? 'primary' : 'neutral'} />
+          {hasIconTile && (
+            <IconTile
+              icon={COMPONENT_ICONS[component]}
+              tone={rule.enabled ? 'primary' : 'neutral'}
+            />
+          )}
           <View style={styles.text}>
             <View style={styles.titleLine}>
               <Text variant="bodyStrong" style={styles.title}>
