@@ -36,7 +36,7 @@ export function RuleSection({
   const { control, setValue } = useFormContext<RuleFormValues>();
   const rule = useWatch({ control, name: component });
   const userSchedules = useAppState((state) => state.schedules);
-  const linkedSchedules = getLinkedSchedules({ ...rule, autoDisableMinutes: null }, userSchedules);
+  const linkedSchedules = getLinkedSchedules(rule, userSchedules);
   const hasIconTile = useFontScale() <= MAX_ICON_TILE_FONT_SCALE;
   const name = COMPONENT_NAMES[component];
   const summary = summarizeRule(rule, linkedSchedules);

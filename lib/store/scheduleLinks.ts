@@ -54,7 +54,7 @@ function updateBuiltInLinks(
   return hasLostWholeWeek || hasLostSyncs ? addDefaultInterval(rule) : rule;
 }
 
-function linkSchedule(
+export function linkSchedule(
   rule: ComponentRule,
   schedule: Schedule,
   schedules: Schedule[],

@@ -28,7 +28,10 @@ export function getRule(rules: ComponentRule[], component: Component): Component
 }
 
 /** Returns the built-in schedules and those of `userSchedules` that `rule` links to. */
-export function getLinkedSchedules(rule: ComponentRule, userSchedules: Schedule[]): Schedule[] {
+export function getLinkedSchedules(
+  rule: Pick<ComponentRule, 'scheduleIds'>,
+  userSchedules: Schedule[],
+): Schedule[] {
   return [...BUILT_IN_SCHEDULES, ...userSchedules].filter((schedule) =>
     rule.scheduleIds.includes(schedule.id),
   );

@@ -71,6 +71,12 @@ describe('saveSchedule', () => {
     },
   );
 
+  it('keeps the syncs of an inactive Custom profile whose interval becomes a night window', () => {
+    const presetData = { ...withSchedule(INTERVAL), settings: INITIAL_USER_DATA.settings };
+    const data = withSchedule(createSchedule('night', { id: 'interval' }), presetData, []);
+    expect(getRule(data.profiles[0].rules, 'wifi').scheduleIds).toContain('built-in-15');
+  });
+
   it('refuses an interval shorter than its sync', () => {
     const schedule = createSchedule('interval', { intervalMinutes: 5, syncSeconds: 600 });
     expect(() => withSchedule(schedule)).toThrow("can't be shorter than the sync");

@@ -9,7 +9,7 @@ import type { Schedule } from '@/types/schedule';
 
 import type { UserData } from './appState';
 import { upsertItem } from './formatBuilders';
-import { applyScheduleToRules, unlinkSchedule } from './scheduleLinks';
+import { applyScheduleToRules, linkSchedule, unlinkSchedule } from './scheduleLinks';
 import { createScheduleInputSchema } from './scheduleValidation';
 import { selectActiveProfile, selectProfile } from './selectors';
 
@@ -45,9 +45,14 @@ export function saveSchedule(
   const schedule = createScheduleInputSchema(data.schedules).parse(input);
   const activeRules = selectActiveProfile(data).rules;
   const rules = applyScheduleToRules(activeRules, schedule, components, data.schedules);
+  const refreshLink = (rule: ComponentRule): ComponentRule =>
+    rule.scheduleIds.includes(schedule.id) ? linkSchedule(rule, schedule, data.schedules) : rule;
   return {
     schedules: upsertItem(data.schedules, schedule, ({ id }) => id),
-    ...(isEqual(rules, activeRules) ? {} : saveRules(data, rules)),
+    // While a preset stays active, Custom may still link to the edited schedule.
+    ...(isEqual(rules, activeRules)
+      ? updateCustomRules(data, refreshLink)
+      : saveRules(data, rules)),
   };
 }
 
