@@ -4,6 +4,8 @@ import type { WidgetSize } from '@/types/widget';
 import type { DeviceStore } from './deviceState';
 
 export class FakeDeviceUi implements DeviceUi {
+  /** Call it to press the back button. Null while navigation would get the press. */
+  onBackPress: (() => void) | null = null;
   private resolveTime: ((time: string | null) => void) | null = null;
 
   constructor(private readonly device: DeviceStore) {}
@@ -19,6 +21,13 @@ export class FakeDeviceUi implements DeviceUi {
     return new Promise((resolve) => {
       this.resolveTime = resolve;
     });
+  }
+
+  interceptBackButton(onPress: () => void): () => void {
+    this.onBackPress = onPress;
+    return () => {
+      this.onBackPress = null;
+    };
   }
 
   async playSuccessHaptic(): Promise<void> {

@@ -4,6 +4,8 @@ import type { WidgetSize } from '@/types/widget';
 export interface DeviceUi {
   /** Shows the system time picker at `initialTime` ("HH:mm"). Resolves to null on cancel. */
   pickTime(initialTime: string): Promise<string | null>;
+  /** Sends the back button to `onPress` instead of navigation, until the result is called. */
+  interceptBackButton(onPress: () => void): () => void;
   playSuccessHaptic(): Promise<void>;
   /** Dims the app's window to `scale` (0 to 1) of the system brightness. Null ends the preview. */
   previewBrightness(scale: number | null): Promise<void>;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createPermissions, type DeviceState } from '@/dev/deviceState';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/userEvents';
 import type { Tier } from '@/types/settings';
 
 const PAGER_SIZE = { width: 390, height: 700 };
@@ -19,10 +20,7 @@ async function renderOnboarding(device: Partial<DeviceState> = {}, tier: Tier = 
 }
 
 async function pressButtons(...names: string[]): Promise<void> {
-  for (const name of names) {
-    await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-    await act(() => jest.advanceTimersByTimeAsync(0));
-  }
+  for (const name of names) await pressButton(name);
 }
 
 function scrollToCard(index: number): void {
@@ -47,6 +45,22 @@ describe('Onboarding', () => {
 
     expect(phone.device.getState().permissions.notifications).toBe('granted');
     expect(screen.getByText('Usage access')).toBeOnTheScreen();
+  });
+
+  it("returns to the previous card with Android's back button", async () => {
+    const phone = await renderOnboarding();
+    await pressButtons('Continue', 'Skip');
+
+    act(() => phone.app.deviceUi.onBackPress());
+
+    expect(screen.queryByText('Usage access')).not.toBeOnTheScreen();
+    expect(screen.getByText('Skipped')).toBeOnTheScreen();
+  });
+
+  it("leaves Android's back button alone on the first card", async () => {
+    const phone = await renderOnboarding();
+
+    expect(phone.app.deviceUi.onBackPress).toBeNull();
   });
 
   it('stays on a denied card and names the unavailable features', async () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { PermissionBadgeStatus } from '@/components/permissions/PermissionBadge';
 import {
@@ -8,6 +8,7 @@ import {
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useServices } from '@/hooks/useServices';
 import type { PermissionName } from '@/services/PermissionService';
 
 import { listOnboardingCards, type OnboardingCard } from './onboardingCards';
@@ -29,12 +30,20 @@ export interface OnboardingFlow {
 export function useOnboardingFlow(): OnboardingFlow {
   const actions = useActions();
   const permissions = usePermissions();
+  const { deviceUi } = useServices();
   // Fixed at mount, so that a purchase restored in the background does not shift the cards.
   const tier = useAppState((state) => state.settings.tier);
   const [cards] = useState(() => listOnboardingCards(tier));
   const [{ cardIndex, maxCardIndex }, setProgress] = useState({ cardIndex: 0, maxCardIndex: 0 });
   const [requestedNames, setRequestedNames] = useState<PermissionName[]>([]);
   const isLastCard = cardIndex === cards.length - 1;
+
+  useEffect(() => {
+    if (cardIndex === 0) return;
+    return deviceUi.interceptBackButton(() =>
+      setProgress((progress) => ({ ...progress, cardIndex: cardIndex - 1 })),
+    );
+  }, [deviceUi, cardIndex]);
 
   function showCard(index: number): void {
     setProgress((progress) => ({

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import * as Brightness from 'expo-brightness';
 import * as Haptics from 'expo-haptics';
+import { BackHandler } from 'react-native';
 
 import type { NativeSystemAccess } from '@/modules/power-system/src/NativeSystemAccess';
 import type { DeviceUi } from '@/services/DeviceUi';
@@ -31,6 +32,14 @@ export class AndroidDeviceUi implements DeviceUi {
         onError: reject,
       });
     });
+  }
+
+  interceptBackButton(onPress: () => void): () => void {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
   }
 
   playSuccessHaptic(): Promise<void> {
