@@ -4,7 +4,6 @@ export const QUERY_KEYS = {
   permissions: ['access', 'permissions'],
   privilegeStatus: ['access', 'privilegeStatus'],
   tierOffers: ['tierOffers'],
-  currentTier: ['currentTier'],
   installedApps: ['installedApps'],
   appIcon: (packageId: string) => ['appIcon', packageId] as const,
   wifiNetworkName: ['wifiNetworkName'],

@@ -1,22 +1,12 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import type { Role } from 'react-native';
 
 import { createPermissions } from '@/dev/deviceState';
 import { startPhone, type PhoneSetup } from '@/dev/phoneSetup';
 import { getAppState, getComponents, getDevice, MAPS_APP } from '@/dev/testing/phoneHelpers';
 import { renderApp, renderAppOnPhone } from '@/dev/testing/renderApp';
+import { advanceTime, pressControl } from '@/dev/testing/userEvents';
 
 const MAPS_SWITCH = 'Allow connectivity for Maps';
-
-async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** The delay lets react-query deliver its results. */
-async function pressControl(role: Role, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(10);
-}
 
 async function openAppControls(setup: PhoneSetup = {}) {
   const phone = await renderApp('/apps', { tier: 'ultimate', ...setup });

@@ -77,5 +77,5 @@ export function AppList({ appIndex }: { appIndex: IndexedApp[] }): ReactElement 
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
-  emptyState: { paddingTop: SPACING.xxl },
+  emptyState: { paddingTop: SPACING.lg },
 });

@@ -4,14 +4,10 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createPermissions } from '@/dev/deviceState';
 import type { FakePhone } from '@/dev/FakePhone';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressControl } from '@/dev/testing/userEvents';
 import type { Extras } from '@/types/extras';
 
 import { PREVIEW_DURATION_MS } from './BrightnessPreviewButton';
-
-async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 function getExtras(phone: FakePhone): Extras {
   return phone.app.runtime.store.getState().extras;

@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { startPhone } from '@/dev/phoneSetup';
 import { renderApp, renderAppOnPhone } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/userEvents';
 import { ENGINE_FORMAT } from '@/lib/store/engineFormats';
-
-async function pressButton(name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 describe('the banners on Home', () => {
   it('restart the service after Android has killed it', async () => {

@@ -2,10 +2,7 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { NETWORK_MASK_UP_TO_4G } from '@/dev/deviceState';
 import { renderApp } from '@/dev/testing/renderApp';
-
-async function pressButton(name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
+import { pressButton } from '@/dev/testing/userEvents';
 
 describe('the summary', () => {
   it('shows the battery level, and no estimate before there is data', async () => {

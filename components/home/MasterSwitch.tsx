@@ -10,7 +10,7 @@ import { formatEngineStatus } from '@/lib/format/engineText';
 import type { AppState } from '@/lib/store/appState';
 
 function selectStatusText({ settings, snapshot, engine }: AppState): string {
-  return settings.engineEnabled && snapshot?.isPaused ? 'Paused' : formatEngineStatus(engine);
+  return formatEngineStatus(engine, settings.engineEnabled && snapshot?.isPaused);
 }
 
 export function MasterSwitch(): ReactElement {

@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressControl } from '@/dev/testing/userEvents';
 
 const START_AT = new Date(2027, 2, 1, 0, 7).toISOString();
-
-async function pressControl(role: 'button' | 'radio', name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
 
 describe('Log', () => {
   it('has nothing to clear while it is empty', async () => {

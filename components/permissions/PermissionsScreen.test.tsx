@@ -1,16 +1,12 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 
 import { createPermissions } from '@/dev/deviceState';
 import { startPhone } from '@/dev/phoneSetup';
 import { renderApp, renderAppOnPhone } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/userEvents';
 import { PERMISSION_NAMES, type PermissionName } from '@/services/PermissionService';
 
 const NOTHING_GRANTED = { permissions: createPermissions('undetermined') };
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function findRow(name: PermissionName) {
   return within(await screen.findByTestId(`permission-${name}`));

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import type { FakePhone } from '@/dev/FakePhone';
 import { startPhone } from '@/dev/phoneSetup';
 import { renderApp, renderAppOnPhone } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/userEvents';
 import type { PrivilegeStatus } from '@/services/PermissionService';
 
 const NO_PRIVILEGE: PrivilegeStatus = {
@@ -15,11 +16,6 @@ function renderGuide(privilege: Partial<PrivilegeStatus> = {}): Promise<FakePhon
   return renderApp('/automatic-switching', {
     device: { privilege: { ...NO_PRIVILEGE, ...privilege } },
   });
-}
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function startPhoneWhereWifiOffStoppedShizuku(): Promise<FakePhone> {

@@ -1,27 +1,13 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import type { Role } from 'react-native';
 
 import { createPermissions, INITIAL_DEVICE_STATE } from '@/dev/deviceState';
 import type { PhoneSetup } from '@/dev/phoneSetup';
 import { createPlace, getAppState } from '@/dev/testing/phoneHelpers';
 import { renderApp } from '@/dev/testing/renderApp';
+import { advanceTime, pressControl, typeText } from '@/dev/testing/userEvents';
 
 const OFFICE = createPlace('office', { name: 'Office', lat: 1, keepEnabledNetworks: ['Staff'] });
 const { lat, lng } = INITIAL_DEVICE_STATE.currentPosition;
-
-async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** The delay lets react-query deliver its results. */
-async function pressControl(role: Role, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(10);
-}
-
-async function typeText(label: string, text: string): Promise<void> {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 async function openScreen(url: string, setup: PhoneSetup = {}) {
   const phone = await renderApp(url, { tier: 'plus', ...setup });

@@ -1,22 +1,12 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import type { Role } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { createPermissions } from '@/dev/deviceState';
 import type { PhoneSetup } from '@/dev/phoneSetup';
 import { createPlace, getDevice } from '@/dev/testing/phoneHelpers';
 import { renderApp } from '@/dev/testing/renderApp';
+import { advanceTime, pressControl } from '@/dev/testing/userEvents';
 
 const HOME = createPlace('home', { name: 'Home' });
-
-async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** The delay lets react-query deliver its results. */
-async function pressControl(role: Role, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(10);
-}
 
 async function openPlaces(setup: PhoneSetup) {
   const phone = await renderApp('/places', { tier: 'plus', ...setup });

@@ -1,10 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@/dev/testing/renderApp';
-
-async function pressControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
+import { pressControl } from '@/dev/testing/userEvents';
 
 describe('Profiles', () => {
   it('marks only the active preset', async () => {

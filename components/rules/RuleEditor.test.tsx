@@ -4,17 +4,11 @@ import { PRESETS } from '@/constants/presets';
 import { createPermissions } from '@/dev/deviceState';
 import type { FakePhone } from '@/dev/FakePhone';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressControl } from '@/dev/testing/userEvents';
 import { getRule, selectActiveProfile } from '@/lib/store/selectors';
 import type { Component } from '@/types/component';
 
 const SAVED_CUSTOM = { rules: { wifi: { lowBatteryThreshold: 30 } } };
-
-async function pressControl(
-  role: 'button' | 'radio' | 'switch' | 'checkbox',
-  name: string | RegExp,
-) {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
 
 async function typeAutoDisableMinutes(text: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText('No network for'), text));

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DEFAULT_INTERVAL } from '@/constants/presets';
 import type { FakePhone } from '@/dev/FakePhone';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressControl, typeText } from '@/dev/testing/userEvents';
 import { listLinkedComponents } from '@/lib/schedules/scheduleUsage';
 import { selectActiveProfile } from '@/lib/store/selectors';
 import type { Schedule } from '@/types/schedule';
@@ -16,14 +17,6 @@ const NIGHT: Schedule = {
   endTime: '06:00',
   days: [1, 2, 3, 4, 5],
 };
-
-async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
-async function typeText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 function getAppState(phone: FakePhone) {
   return phone.app.runtime.store.getState();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { DEFAULT_INTERVAL } from '@/constants/presets';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/userEvents';
 import type { Schedule } from '@/types/schedule';
 
 const NIGHT: Schedule = {
@@ -13,10 +14,6 @@ const NIGHT: Schedule = {
   days: [2],
 };
 const LINKED_NIGHT = { schedules: [NIGHT], rules: { wifi: { scheduleIds: [NIGHT.id] } } };
-
-async function pressButton(name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 async function deleteNightWithTalkBack() {
   const row = screen.getByRole('button', { name: /^Night/ });

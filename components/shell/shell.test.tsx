@@ -2,10 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@/dev/testing/renderApp';
-
-async function pressButton(name: string): Promise<void> {
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
-}
+import { pressButton } from '@/dev/testing/userEvents';
 
 async function openFromMenu(name: string): Promise<void> {
   await pressButton('Open menu');

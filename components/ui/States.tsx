@@ -88,6 +88,11 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  filling: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.xl },
+  filling: {
+    flexGrow: 1,
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.lg,
+  },
   text: { gap: SPACING.xs, maxWidth: 320 },
 });

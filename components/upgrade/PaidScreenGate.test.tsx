@@ -1,18 +1,8 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import type { Role } from 'react-native';
 
 import { renderApp } from '@/dev/testing/renderApp';
-
-async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** The delay lets react-query deliver its results. */
-async function pressControl(role: Role, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(10);
-}
+import { pressControl } from '@/dev/testing/userEvents';
 
 describe('a link to a locked screen', () => {
   it.each([

@@ -1,21 +1,12 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { Linking, type Role } from 'react-native';
+import { screen, within } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import type { FakePhone } from '@/dev/FakePhone';
 import { getAppState } from '@/dev/testing/phoneHelpers';
 import { renderApp } from '@/dev/testing/renderApp';
+import { advanceTime, pressControl } from '@/dev/testing/userEvents';
 
 const RETRY_MESSAGE = "Couldn't reach the store";
-
-async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** The delay lets react-query deliver its results. */
-async function pressControl(role: Role, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(10);
-}
 
 function getTier(phone: FakePhone) {
   return getAppState(phone).settings.tier;

@@ -1,4 +1,4 @@
-import { STATUS_NAMES } from '@/constants/labels';
+import { formatEngineStatus } from '@/lib/format/engineText';
 import type { AppState } from '@/lib/store/appState';
 import { selectActiveProfile } from '@/lib/store/selectors';
 import type { WidgetConfig } from '@/types/widget';
@@ -11,13 +11,6 @@ export interface WidgetContent {
   isPaused: boolean;
 }
 
-function formatStatus({ engine }: AppState): string {
-  const status = engine?.status ?? 'idle';
-  return status === 'saving' && engine?.isLowBattery
-    ? 'Saving · low battery'
-    : STATUS_NAMES[status];
-}
-
 /** Returns what a placed widget shows now. */
 export function selectWidgetContent(state: AppState): WidgetContent {
   const isEngineEnabled = state.settings.engineEnabled;
@@ -25,7 +18,7 @@ export function selectWidgetContent(state: AppState): WidgetContent {
   return {
     batteryPct: state.snapshot?.batteryPct ?? null,
     profileName: selectActiveProfile(state).name,
-    statusText: isPaused ? 'Paused' : formatStatus(state),
+    statusText: formatEngineStatus(state.engine, isPaused),
     isEngineEnabled,
     isPaused,
   };

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isRadio, COMPONENTS, type Component, type ComponentStates } from '@/types/component';
 

@@ -1,9 +1,10 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/contexts/AppProviders';
 
 import type { FakePhone } from '../FakePhone';
 import { startPhone, type PhoneSetup } from '../phoneSetup';
+import { advanceTime } from './userEvents';
 
 /** Mounts the real routes at `url` on a phone that is already running. It enables fake timers. */
 export async function renderAppOnPhone(phone: FakePhone, url: string) {
@@ -16,7 +17,8 @@ export async function renderAppOnPhone(phone: FakePhone, url: string) {
       </AppProviders>
     ),
   });
-  await act(() => phone.waitUntilIdle());
+  // Lets the screens load their history and queries.
+  await advanceTime(0);
 }
 
 /** Starts a phone with `setup` and opens the app at `url`. Wrap later phone calls in `act`. */

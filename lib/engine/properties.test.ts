@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readLog } from '@/dev/readLog';
 import { runSteps } from '@/dev/simulate/runStep';

@@ -10,7 +10,8 @@ export function formatComponentNames(components: readonly Component[]): string {
 }
 
 /** Formats the status for Home, the widget and the ongoing notification. Null is idle. */
-export function formatEngineStatus(engine: EngineSummary | null): string {
+export function formatEngineStatus(engine: EngineSummary | null, isPaused = false): string {
+  if (isPaused) return 'Paused';
   const statusName = STATUS_NAMES[engine?.status ?? 'idle'];
   return engine?.status === 'saving' && engine.isLowBattery
     ? `${statusName} · low battery`
