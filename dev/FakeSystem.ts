@@ -1,4 +1,4 @@
-import type { HostState, PowerSystem, SnapshotBatch } from '@/services/PowerSystem';
+import type { HostState, PowerSystem, PreviousRun, SnapshotBatch } from '@/services/PowerSystem';
 import type { Command, Component } from '@/types/component';
 import type { DeviceSnapshot } from '@/types/device';
 
@@ -82,8 +82,8 @@ export class FakeSystem implements PowerSystem {
     this.device.setState({ hostState });
   }
 
-  async readUnsavedStateFlag(): Promise<boolean> {
-    return this.device.getState().hostState?.hasUnsavedEngineState ?? false;
+  async readPreviousRun(): Promise<PreviousRun | null> {
+    return this.device.getState().hostState;
   }
 
   async restartService(): Promise<void> {

@@ -28,6 +28,9 @@ export interface HostState {
   widget: WidgetConfig;
 }
 
+/** The part of the last published `HostState` that a new process needs. */
+export type PreviousRun = Pick<HostState, 'hasUnsavedEngineState'>;
+
 /** The phone's switches and sensors, and the background service that watches them. */
 export interface PowerSystem {
   /**
@@ -47,8 +50,8 @@ export interface PowerSystem {
   setEngineEnabled(isEnabled: boolean): Promise<void>;
   /** Stores `hostState`, then updates the service, its notification and the widgets. */
   publishHostState(hostState: HostState): Promise<void>;
-  /** Resolves to the last published `hasUnsavedEngineState`, which outlives the process. */
-  readUnsavedStateFlag(): Promise<boolean>;
+  /** Resolves to null until the first `publishHostState` after installation. */
+  readPreviousRun(): Promise<PreviousRun | null>;
   restartService(): Promise<void>;
   /** Opens the system panel for `component`. Android allows that only from the foreground. */
   openPanel(component: Component): Promise<void>;

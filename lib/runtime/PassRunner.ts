@@ -62,8 +62,10 @@ export class PassRunner {
   }
 
   private async addStartEvents(): Promise<void> {
+    const previousRun = await this.services.system.readPreviousRun();
+    const hasStoredState = this.database.getEngineState().bootCount !== null;
     const isStateLost =
-      this.database.isEngineStateLost() || (await this.services.system.readUnsavedStateFlag());
+      previousRun !== null && (previousRun.hasUnsavedEngineState || !hasStoredState);
     this.addEvents([{ type: 'processStarted' }]);
     if (isStateLost) this.addEvents([{ type: 'stateLost' }]);
   }
@@ -147,7 +149,8 @@ export class PassRunner {
     const requestedComponent = result.requestedComponents.find(
       (component) => result.summary.components[component].userRequest !== null,
     );
-    if (requestedComponent && snapshot.isAppInForeground)
+    if (requestedComponent && snapshot.isAppInForeground) {
       await system.openPanel(requestedComponent);
+    }
   }
 }

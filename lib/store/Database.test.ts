@@ -169,6 +169,18 @@ describe.each([
   });
 });
 
+it("tells the user about each radio that is off when the engine's key is missing", async () => {
+  const phone = await startSavingPhone({ profileId: 'balanced' });
+  phone.killProcess();
+  await phone.disk.removeItem('engine');
+  await phone.startProcess();
+  expect(getDevice(phone).notices.stateLost).toMatchObject({ components: ['mobileData'] });
+});
+
+it('reports no lost state on a first launch with a radio off', async () => {
+  expect(getDevice(await startPhone({ components: { wifi: 'off' } })).notices).toEqual({});
+});
+
 describe('corruption', () => {
   it('of one record keeps the rest of its collection', async () => {
     const phone = await startPhone();

@@ -113,12 +113,6 @@ export class Database {
     return bootCount === state.bootCount && capturedAt.uptimeMs < changedAt;
   }
 
-  /** True between `load` and the first `save` when a stored engine state could not be used. */
-  isEngineStateLost(): boolean {
-    const { error, wasCorrupt, value } = this.engineDocument;
-    return (error === 'read' || wasCorrupt) && value.state.bootCount === null;
-  }
-
   isEngineStateSaved(): boolean {
     return this.engineDocument.error === null;
   }

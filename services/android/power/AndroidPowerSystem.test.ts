@@ -133,13 +133,13 @@ describe('commands', () => {
 });
 
 test.each([
-  [null, false],
-  [JSON.stringify(HOST_STATE), false],
-  [JSON.stringify({ ...HOST_STATE, hasUnsavedEngineState: true }), true],
-])('the unsaved-state flag comes from the stored host state (%#)', async (json, expected) => {
+  [null, null],
+  [JSON.stringify(HOST_STATE), { hasUnsavedEngineState: false }],
+  [JSON.stringify({ ...HOST_STATE, hasUnsavedEngineState: true }), { hasUnsavedEngineState: true }],
+])('the previous run comes from the stored host state (%#)', async (json, expected) => {
   const { native, system } = createSystem();
   native.readHostState.mockResolvedValue(json);
-  await expect(system.readUnsavedStateFlag()).resolves.toBe(expected);
+  await expect(system.readPreviousRun()).resolves.toEqual(expected);
 });
 
 describe('the change listener', () => {

@@ -8,7 +8,7 @@ import {
 import type { NativeSnapshot } from '@/modules/power-system/src/NativeSnapshot';
 import type { NativeSystemAccess } from '@/modules/power-system/src/NativeSystemAccess';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
-import type { HostState, PowerSystem, SnapshotBatch } from '@/services/PowerSystem';
+import type { HostState, PowerSystem, PreviousRun, SnapshotBatch } from '@/services/PowerSystem';
 import { COMPONENTS, isRadio, type Command, type Component } from '@/types/component';
 
 import { findShell, type PrivilegedShell } from '../shell/PrivilegedShell';
@@ -23,7 +23,7 @@ import { toDeviceSnapshot, type ShellStates } from './toDeviceSnapshot';
 /** A shell command reads the present, so it says nothing about a queued snapshot's moment. */
 const UNKNOWN_SHELL_STATES: ShellStates = { network2g3g: null, cpu: null };
 
-const unsavedStateFlagSchema = z.object({ hasUnsavedEngineState: z.literal(true) });
+const previousRunSchema = z.object({ hasUnsavedEngineState: z.boolean().catch(false) });
 
 export class AndroidPowerSystem implements PowerSystem {
   private readonly shellControls: Record<keyof ShellStates, ShellControl>;
@@ -94,9 +94,9 @@ export class AndroidPowerSystem implements PowerSystem {
     return this.native.publishHostState(JSON.stringify(hostState));
   }
 
-  async readUnsavedStateFlag(): Promise<boolean> {
+  async readPreviousRun(): Promise<PreviousRun | null> {
     const json = await this.native.readHostState();
-    return json ? unsavedStateFlagSchema.safeParse(JSON.parse(json)).success : false;
+    return json === null ? null : previousRunSchema.parse(JSON.parse(json));
   }
 
   restartService(): Promise<void> {
