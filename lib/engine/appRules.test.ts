@@ -5,6 +5,7 @@ import {
   getDevice,
   getSummary,
   MAPS_APP,
+  readLogLines,
   turnScreenOff,
 } from '@/dev/testing/phoneHelpers';
 
@@ -40,6 +41,20 @@ describe('the training prompt', () => {
     await turnScreenOff(phone);
     await phone.update({ screen: 'unlocked', foregroundPackageId: MAPS_APP.packageId });
     expect(getSummary(phone).promptApp).toBeNull();
+  });
+
+  it('does not open when the user turns mobile data off inside the app', async () => {
+    const phone = await startPhone(TRAINING);
+    await phone.setForegroundApp(MAPS_APP.packageId);
+    await phone.applyManualChange({ mobileData: 'off' });
+    expect(getSummary(phone).promptApp).toBeNull();
+  });
+
+  it('stays open through a sync', async () => {
+    const phone = await startPhone({ ...TRAINING, batteryPct: 10 });
+    await phone.setForegroundApp(MAPS_APP.packageId);
+    await phone.advanceSeconds(1000);
+    expect(getSummary(phone).promptApp).toEqual(MAPS_APP);
   });
 
   it('opens once per opening of the app', async () => {
@@ -88,6 +103,23 @@ describe('a granted connection', () => {
     await answerPrompt(phone, 'justNow');
     await endSession(phone);
     expect(getComponents(phone).mobileData).toBe('off');
+  });
+
+  it('is not cut by the charger during a call', async () => {
+    const phone = await openMapsOffline();
+    await answerPrompt(phone, 'justNow');
+    await phone.setInhibitors({ call: true });
+    await phone.setCharging(true);
+    await turnScreenOff(phone);
+    expect(getComponents(phone).mobileData).toBe('on');
+  });
+
+  it('logs its end as a restore when an allowed app opens next', async () => {
+    const notesRule = { packageId: 'com.example.notes', label: 'Notes', mode: 'allow' };
+    const phone = await openMapsOffline({ appRules: [notesRule] });
+    await answerPrompt(phone, 'justNow');
+    await phone.setForegroundApp(notesRule.packageId);
+    expect((await readLogLines(phone, 'mobileData')).at(-1)).toBe('restored/app closed');
   });
 
   it('outlasts the screen until the end of a call', async () => {

@@ -1,5 +1,5 @@
 import type { AppRule, PromptAnswer } from '@/types/appRule';
-import type { ComponentState } from '@/types/component';
+import type { Target } from '@/types/engineState';
 
 import { areAppControlsUnlocked } from './config';
 import { endOverride } from './overrides';
@@ -36,20 +36,22 @@ export function applyPromptAnswer(
   if (isConnectionGranted) endOverride(pass, 'mobileData');
 }
 
-/** Opens the training prompt once per session, while mobile data is off and will stay off. */
-export function updateTrainingPrompt(pass: Pass, dataTargetState: ComponentState | null): void {
+/**
+ * Opens the training prompt if an app opens while mobile data is off and will stay off, and closes
+ * it when that no longer holds. A sync is too short to close it.
+ */
+export function updateTrainingPrompt(pass: Pass, dataTarget: Target | undefined): void {
   const session = pass.state.appSession;
   if (session === null || session.prompt === 'closed') return;
+  const { observedState, pendingCommand } = pass.state.components.mobileData;
+  const isDataOff =
+    (pendingCommand?.state ?? observedState) === 'off' && dataTarget?.state === 'off';
+  const isOpenDuringSync = session.prompt === 'open' && dataTarget?.action === 'sync';
   const isPromptNeeded =
     pass.config.settings.trainingMode &&
     getForegroundAppMode(pass) === 'ask' &&
     isManaged(pass, 'mobileData') &&
     !isSuspendedByAirplaneMode(pass, 'mobileData') &&
-    pass.state.components.mobileData.observedState === 'off' &&
-    dataTargetState === 'off';
-  if (isPromptNeeded) {
-    pass.state.appSession = { ...session, prompt: 'open' };
-  } else if (session.prompt === 'open') {
-    pass.state.appSession = { ...session, prompt: 'closed' };
-  }
+    (isDataOff || isOpenDuringSync);
+  pass.state.appSession = { ...session, prompt: isPromptNeeded ? 'open' : 'closed' };
 }

@@ -43,6 +43,14 @@ describe('2G/3G', () => {
     expect(getComponents(phone).network2g3g).toBe(NETWORK_MASK_UP_TO_5G);
   });
 
+  it('remembers 30 s without service that a call kept it from acting on', async () => {
+    const phone = await startSavingPhone(LOWER_NETWORK);
+    await phone.setInhibitors({ call: true, noCellService: true });
+    await phone.advanceSeconds(60);
+    await phone.setInhibitors({ call: false, noCellService: false });
+    expect(getComponents(phone).network2g3g).toBe(NETWORK_MASK_UP_TO_5G);
+  });
+
   it('is lowered again once the rule is saved again', async () => {
     const phone = await startPhoneWithoutService(30);
     await phone.runAction((actions) => actions.saveRules(getAppState(phone).profiles[0].rules));

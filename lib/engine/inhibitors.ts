@@ -35,16 +35,16 @@ function findEssentialUse({ snapshot }: Pass, component: Component): Inhibitor |
 function findBackgroundUse({ pass, component, time }: TargetQuery): Inhibitor | null {
   const isConnectivity = component === 'mobileData' || component === 'wifi';
   if (pass.snapshot.isAudioPlaying && (isConnectivity || component === 'cpu')) return 'audio';
-  const { observedState, pendingCommand } = pass.state.components[component];
+  const { observedState, pendingCommand, userRequest } = pass.state.components[component];
   // A transfer only delays a switch-off, and the sample says nothing about a later time.
-  const canDelay = observedState === 'on' && pendingCommand === null && time === pass.now;
+  const canDelay = observedState === 'on' && !pendingCommand && !userRequest && time === pass.now;
   return isConnectivity && canDelay && pass.state.transferSample?.isActive ? 'transfer' : null;
 }
 
 function findInhibitor(query: TargetQuery, ruleTarget: Target): Inhibitor | null {
   const { pass, component, baseline } = query;
   // A restore disconnects too, when it ends the mobile data that a training answer granted.
-  if (!isSavingTarget(ruleTarget) && ruleTarget.reason !== 'app closed') return null;
+  if (!isSavingTarget(ruleTarget) && ruleTarget.state !== 'off') return null;
   const isEssentialOnly =
     baseline === 'off' || ruleTarget.reason === 'app blocked' || isLowBattery(pass, component);
   return findEssentialUse(pass, component) ?? (isEssentialOnly ? null : findBackgroundUse(query));

@@ -4,7 +4,14 @@ import type { Target } from '@/types/engineState';
 
 import { isSameState } from './componentStates';
 import { startOverride } from './overrides';
-import { addLogEntry, findOverride, isManaged, isSuspendedByAirplaneMode, type Pass } from './pass';
+import {
+  addLogEntry,
+  findOverride,
+  isBlocked,
+  isManaged,
+  isSuspendedByAirplaneMode,
+  type Pass,
+} from './pass';
 
 function confirmOwnChange(pass: Pass, component: Component, target: Target): void {
   const { config, snapshot } = pass;
@@ -13,7 +20,7 @@ function confirmOwnChange(pass: Pass, component: Component, target: Target): voi
   record.pendingCommand = null;
   record.userRequest = null;
   record.isOnForSync = target.action === 'sync';
-  if (component === 'bluetooth' && target.state === 'on' && snapshot.screen === 'unlocked') {
+  if (component === 'bluetooth' && target.state === 'on' && snapshot.screen !== 'off') {
     pass.shouldReconnectBluetooth =
       config.extras.bluetoothReconnect &&
       isFeatureUnlocked(config.settings.tier, 'bluetoothAutoOff') &&
@@ -57,6 +64,11 @@ export function observeComponent(pass: Pass, component: Component, hasRebooted: 
     record.observedState = null;
     record.baselineState = null;
     record.pendingCommand = null;
+    record.userRequest = null;
+  }
+  // A reboot, like a lost privilege that returns, is a reason to send a failed command again.
+  if (record.userRequest && (hasRebooted || isBlocked(pass, component, record.userRequest.state))) {
+    record.userRequest = { ...record.userRequest, wasBlocked: true };
   }
   if (state === null || isSuspendedByAirplaneMode(pass, component)) return;
 

@@ -36,6 +36,7 @@ function observeLowBattery({ config, snapshot, state }: Pass): void {
     const record = state.components[component];
     const threshold = config.rules[component].lowBatteryThreshold;
     const isStillLow =
+      config.settings.engineEnabled &&
       record.activeLowBatteryThreshold === threshold &&
       snapshot.batteryPct < threshold + BATTERY_RECOVERY_MARGIN_PCT;
     record.activeLowBatteryThreshold =
@@ -88,7 +89,8 @@ function observeBluetooth(pass: Pass, hasUnlocked: boolean): void {
   const { snapshot, state } = pass;
   const isConnected = snapshot.isBluetoothDeviceConnected;
   const isAutoOffOver = hasUnlocked && pass.now >= getBluetoothAutoOffDeadline(pass);
-  if (isConnected || isAutoOffOver || getBluetoothAutoOffMinutes(pass.config) === null) {
+  const isInUse = isManaged(pass, 'bluetooth') && getBluetoothAutoOffMinutes(pass.config) !== null;
+  if (isConnected || isAutoOffOver || !isInUse) {
     state.timers.bluetoothDisconnectedAt = null;
   } else if (state.wasBluetoothDeviceConnected && snapshot.components.bluetooth === 'on') {
     state.timers.bluetoothDisconnectedAt = pass.now;
@@ -99,12 +101,12 @@ function observeBluetooth(pass: Pass, hasUnlocked: boolean): void {
 function observeCellService(pass: Pass): void {
   const { snapshot, state } = pass;
   const { observedState, baselineState } = state.components.network2g3g;
+  if (pass.now >= getCellServiceDeadline(pass)) state.isNetworkLoweringSuspended = true;
   const isLostWhileLowered =
     snapshot.isCellServiceLost && !isSameState(observedState, baselineState);
   state.timers.cellServiceLostAt = isLostWhileLowered
     ? (state.timers.cellServiceLostAt ?? pass.now)
     : null;
-  if (pass.now >= getCellServiceDeadline(pass)) state.isNetworkLoweringSuspended = true;
 }
 
 function observeTransfer({ snapshot, state, now }: Pass): void {

@@ -108,6 +108,12 @@ describe('the last known fix at unlock', () => {
     expect(getComponents(phone).wifi).toBe('on');
   });
 
+  it('gives no first position while it is unclear for one place', async () => {
+    const phone = await startPlacesPhone([HOME, createPlace('office', { lat: 49 })]);
+    await unlockWithFix(phone, 100, 80);
+    expect(getComponents(phone).wifi).toBe('on');
+  });
+
   it('finds an exit that the geofence missed', async () => {
     const phone = await startPlacesPhone();
     await phone.setPlacePosition('home', true);

@@ -57,11 +57,14 @@ export function applyLocationFix(pass: Pass, fix: LocationFix): void {
   const positionEpochMs = pass.state.positionEpochMs ?? 0;
   const wasClockSetBack = positionEpochMs > pass.snapshot.capturedAt.epochMs;
   if (!isPositionUsable(pass) || (fix.epochMs < positionEpochMs && !wasClockSetBack)) return;
-  for (const place of pass.config.places) {
-    const distanceM = getDistanceM(fix, place);
-    if (Math.abs(distanceM - place.radiusM) >= fix.accuracyM) {
-      setPosition(pass, place, distanceM < place.radiusM, fix.epochMs);
-    }
+  const clearPositions = pass.config.places
+    .map((place) => ({ place, edgeDistanceM: getDistanceM(fix, place) - place.radiusM }))
+    .filter(({ edgeDistanceM }) => Math.abs(edgeDistanceM) >= fix.accuracyM);
+  // A first position must be clear for every place, since the others would count as outside.
+  const isPartial = clearPositions.length < pass.config.places.length;
+  if (isPartial && pass.state.positionEpochMs === null) return;
+  for (const { place, edgeDistanceM } of clearPositions) {
+    setPosition(pass, place, edgeDistanceM < 0, fix.epochMs);
   }
 }
 

@@ -130,6 +130,14 @@ describe('row 6, low battery', () => {
     expect(getComponents(phone).mobileData).toBe('off');
   });
 
+  it('is evaluated afresh after a stop', async () => {
+    const phone = await startPhone({ profileId: 'balanced', batteryPct: 19 });
+    await phone.update({ isEngineEnabled: false });
+    await phone.setBatteryPct(23);
+    await phone.update({ isEngineEnabled: true });
+    expect(getComponents(phone).wifi).toBe('on');
+  });
+
   it('ends when the threshold is lowered below the battery level', async () => {
     const phone = await startPhone({ profileId: 'balanced', batteryPct: 19 });
     await phone.runAction((actions) => actions.applyProfile('default'));

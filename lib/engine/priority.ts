@@ -110,8 +110,8 @@ export function isInterruptedBySync(
 ): boolean {
   if (!isSavingTarget(target) || isSameState(target.state, baseline)) return false;
   const request = pass.state.components[component].userRequest;
-  const needsUser =
-    isBlocked(pass, component, target.state) || (request !== null && isSavingTarget(request));
+  const hasFailed = request !== null && (isSavingTarget(request) || request.action === 'sync');
+  const needsUser = hasFailed || isBlocked(pass, component, target.state);
   if (needsUser || !pass.config.rules[component].enabled) return false;
   if (target.reason === 'low battery') return true;
   const outranksSchedule = target.reason === 'place enter' || target.reason === 'place exit';
@@ -160,6 +160,8 @@ export function decideTarget(query: TargetQuery): Target {
 
   const target = decideByRule(query) ?? decideByExtras(pass, component, baseline, time);
   if (target === null) return createRestoreTarget(query, getEndReason(query));
+  // A rule that keeps a baseline of off can switch only by ending a training answer's grant.
+  if (target.action === 'on' && baseline === 'off') return createRestoreTarget(query, 'app closed');
   // WiFi without a network joins a sync that opens anyway, and never causes one.
   const isSyncOpen =
     isInterruptedBySync(query, target) &&

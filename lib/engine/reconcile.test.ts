@@ -69,7 +69,61 @@ it('sends a command that a kill prevented', async () => {
   expect(await readLogLines(phone, 'mobileData')).toEqual(['off/screen-off', 'restored/screen-on']);
 });
 
+describe.each(['refused', 'ignored'])('a sync that is %s', (mode) => {
+  async function startPhoneWithFailedSync() {
+    const phone = await startSavingPhone({ profileId: 'balanced' });
+    await phone.setCommandModes({ mobileData: mode });
+    await phone.advanceSeconds(8 * 3600);
+    return phone;
+  }
+
+  it('is logged once', async () => {
+    const phone = await startPhoneWithFailedSync();
+    expect(await readLogLines(phone, 'mobileData')).toEqual([
+      'off/screen-off',
+      'skipped/needs user',
+    ]);
+  });
+
+  it('keeps its alert after the window', async () => {
+    expect(Object.keys(getDevice(await startPhoneWithFailedSync()).notices)).toEqual([
+      'failedRestore',
+    ]);
+  });
+
+  it('does not prevent the restore at the next unlock', async () => {
+    const phone = await startPhoneWithFailedSync();
+    await phone.setCommandModes({ mobileData: 'direct' });
+    await phone.setScreenState('unlocked');
+    expect(getComponents(phone).mobileData).toBe('on');
+  });
+});
+
+it('raises no alert for a radio that the user turned off at its request', async () => {
+  const phone = await startBalancedPhone('ignored');
+  await turnScreenOff(phone);
+  await phone.applyManualChange({ mobileData: 'off' });
+  await phone.setCommandModes({ mobileData: 'blocked' });
+  expect(getDevice(phone).notices).toEqual({});
+});
+
 describe('a restore that cannot be made', () => {
+  it('is sent again after a reboot', async () => {
+    const phone = await startSavingPhone({ profileId: 'balanced' });
+    await phone.setCommandModes({ mobileData: 'refused' });
+    await phone.setScreenState('unlocked');
+    await phone.setCommandModes({ mobileData: 'direct' });
+    await phone.reboot('powerLoss');
+    expect(getComponents(phone).mobileData).toBe('on');
+  });
+
+  it('is withdrawn for a CPU cap that a reboot has reset', async () => {
+    const phone = await startSavingPhone();
+    await phone.update({ privilege: SHIZUKU_READY });
+    await phone.reboot('powerLoss');
+    expect(getDevice(phone).notices).toEqual({});
+  });
+
   it('alerts as soon as the privilege is lost while a radio is off', async () => {
     const phone = await startSavingPhone({ profileId: 'balanced' });
     await phone.update({ privilege: NO_PRIVILEGE });

@@ -13,7 +13,9 @@ const REASONS_ABOVE_SYNC: Reason[] = ['app blocked', 'place enter', 'place exit'
 function requestUserSwitch(pass: Pass, component: Component, target: Target): void {
   const { state, action, reason } = target;
   const wasBlocked = isBlocked(pass, component, state);
-  pass.state.components[component].userRequest = { state, action, reason, wasBlocked };
+  const record = pass.state.components[component];
+  record.userRequest = { state, action, reason, wasBlocked };
+  if (isSavingTarget(target)) record.wasSwitchedByCommand = false;
   pass.requestedComponents.push(component);
   addLogEntry(pass, component, 'skipped', 'needs user');
 }
@@ -29,7 +31,7 @@ function expirePendingCommand(pass: Pass, component: Component, target: Target):
   const record = pass.state.components[component];
   const command = record.pendingCommand;
   if (command === null || pass.now < command.sentAt + COMMAND_TIMEOUT_MS) return;
-  // A sync has usually ended by its timeout, and its failure is still worth a log event.
+  // A sync has usually ended by its timeout, and its failure must still be reported.
   const isRelevant = isSameState(command.state, target.state) || command.action === 'sync';
   if (isRelevant && !command.wasInterrupted) failPendingCommand(pass, component);
   record.pendingCommand = null;
@@ -54,13 +56,14 @@ function moveToTarget(pass: Pass, component: Component, target: Target): void {
   const isTargetBlocked = isBlocked(pass, component, target.state);
   if (request !== null && isSameState(request.state, target.state)) {
     const hasPrivilegeReturned = request.wasBlocked && !isTargetBlocked;
-    if (!hasPrivilegeReturned) {
+    const isNewAfterSync =
+      request.action === 'sync' && target.action !== 'sync' && !isTargetBlocked;
+    if (!hasPrivilegeReturned && !isNewAfterSync) {
       record.userRequest = { ...target, wasBlocked: isTargetBlocked };
       return;
     }
   }
   if (isTargetBlocked) {
-    if (isSavingTarget(target)) record.wasSwitchedByCommand = false;
     requestUserSwitch(pass, component, target);
   } else if (pass.snapshot.components[component] !== null) {
     // A transitional state may be a manual change in progress, so the command waits for its end.
@@ -71,7 +74,7 @@ function moveToTarget(pass: Pass, component: Component, target: Target): void {
 function logInhibitor(pass: Pass, component: Component, decision: Decision): void {
   const record = pass.state.components[component];
   const { inhibitor, target, ruleTarget } = decision;
-  if (ruleTarget.action === 'sync' && inhibitor === null) return;
+  if (ruleTarget.action === 'sync') return;
   const isSwitchPrevented = isSameState(target.state, record.observedState);
   if (inhibitor !== null && inhibitor !== record.loggedInhibitor && isSwitchPrevented) {
     addLogEntry(pass, component, 'skipped', inhibitor);
@@ -98,6 +101,8 @@ export function reconcileComponent(pass: Pass, component: Component, decision: D
   if (record.pendingCommand !== null) return;
 
   logInhibitor(pass, component, decision);
-  if (isSameState(target.state, record.observedState)) record.userRequest = null;
-  else moveToTarget(pass, component, target);
+  // A failed sync stays reported after its window, since no later sync is tried.
+  const hasFailedSync = record.userRequest?.action === 'sync' && isSavingTarget(target);
+  if (!isSameState(target.state, record.observedState)) moveToTarget(pass, component, target);
+  else if (!hasFailedSync) record.userRequest = null;
 }

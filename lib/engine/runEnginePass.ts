@@ -75,7 +75,7 @@ export function runEnginePass(
     return decision;
   });
   pass.state.timers.plannedSyncStarts = collectSyncStarts(wakes);
-  updateTrainingPrompt(pass, decisions.mobileData?.target.state ?? null);
+  updateTrainingPrompt(pass, decisions.mobileData?.target);
   updateLowBatteryNotice(pass);
 
   const nextWakeAt = Math.min(...wakes.map((wake) => wake.time));

@@ -63,7 +63,7 @@ function summarizeComponent(
   const isSuspended = isSuspendedByAirplaneMode(pass, component);
   const target = isSuspended ? undefined : decision?.target;
   const isHeld = target && isSavingTarget(target) && !isSameState(observedState, baselineState);
-  const isKeptOn = (target?.action === 'on' || target?.action === 'sync') && target.state !== 'off';
+  const isKeptOn = target?.action === 'on' || target?.action === 'sync';
   return {
     state: (isSuspended ? pass.snapshot.components[component] : null) ?? observedState,
     capability: {

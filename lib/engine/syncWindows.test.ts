@@ -51,6 +51,15 @@ describe('an interval', () => {
     expect(await readEventTimes(phone, 'sync ended')).toEqual(['12:21:00']);
   });
 
+  it('opens no sync when the alarm comes after its hours', async () => {
+    const phone = await startSavingPhone(
+      linkDataTo(createSchedule('interval', { startTime: '12:00', endTime: '13:00' })),
+    );
+    await phone.update({ alarmDelayMs: 3_600_000 });
+    await phone.advanceSeconds(7200);
+    expect(await readEventTimes(phone, 'sync window')).toEqual([]);
+  });
+
   it('does not replay the syncs that a dead process missed', async () => {
     const phone = await startSavingPhone({ profileId: 'balanced' });
     phone.killProcess();

@@ -40,7 +40,8 @@ export class PassQueue {
 
   private async runPass(): Promise<boolean> {
     try {
-      return await this.runner.runPass();
+      // A failed pass sets no alarm, so without a retry nothing may follow it for hours.
+      return await this.runner.runPass().catch(() => this.runner.runPass());
     } catch (error) {
       console.error('Engine pass failed', error);
       // The user's edits must reach storage even when the phone cannot be read.

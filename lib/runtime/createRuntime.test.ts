@@ -109,6 +109,15 @@ describe('a failing service', () => {
     expect(getDevice(phone).alarmAt).not.toBeNull();
   });
 
+  it('in readSnapshots does not lose the alarm that it interrupts once', async () => {
+    const phone = await startSavingPhone({ profileId: 'balanced' });
+    jest
+      .spyOn(phone.app.system, 'readSnapshots')
+      .mockRejectedValueOnce(new Error('Native failure'));
+    await phone.advanceSeconds(790);
+    expect(getComponents(phone).mobileData).toBe('on');
+  });
+
   it('in readSnapshots does not keep an edit from storage', async () => {
     const phone = await startPhone();
     jest.spyOn(phone.app.system, 'readSnapshots').mockRejectedValue(new Error('Native failure'));
