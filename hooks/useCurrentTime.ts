@@ -5,9 +5,10 @@ import { useCallback, useState } from 'react';
 import { RuntimeContext } from '@/contexts/RuntimeContext';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
 
+import { isAppInBackground, subscribeInForeground } from './foregroundSubscription';
 import { useServices } from './useServices';
 
-/** Returns epoch milliseconds, updated per snapshot and per minute while the screen is focused. */
+/** Returns epoch milliseconds, updated per store change and per minute while the screen is visible. */
 export function useCurrentTime(): number {
   const { clock } = useServices();
   const { store } = useRequiredContext(RuntimeContext);
@@ -15,12 +16,14 @@ export function useCurrentTime(): number {
 
   useFocusEffect(
     useCallback(() => {
-      const readClock = (): void => setEpochMs(clock.getEpochMs());
+      // Timers also fire in the background, while an engine task runs.
+      function readClock(): void {
+        if (!isAppInBackground()) setEpochMs(clock.getEpochMs());
+      }
+
       readClock();
       const timer = setInterval(readClock, millisecondsInMinute);
-      const unsubscribe = store.subscribe((state, previousState) => {
-        if (state.snapshot !== previousState.snapshot) readClock();
-      });
+      const unsubscribe = subscribeInForeground(store, readClock);
       return () => {
         clearInterval(timer);
         unsubscribe();
