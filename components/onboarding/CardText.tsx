@@ -7,7 +7,7 @@ import {
 } from '@/components/permissions/PermissionBadge';
 import { PERMISSION_DETAILS } from '@/components/permissions/permissionDetails';
 import { UnavailableFeatures } from '@/components/permissions/UnavailableFeatures';
-import { Text } from '@/components/ui';
+import { LiveRegion, Text } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 
 import type { OnboardingCard } from './onboardingCards';
@@ -28,12 +28,12 @@ export function CardHeading({
   return (
     <View style={styles.heading}>
       {card.permissionName && (
-        <View aria-live="polite" style={styles.permission}>
+        <LiveRegion style={styles.permission}>
           <Text variant="overline" color="primary">
             {PERMISSION_DETAILS[card.permissionName].title}
           </Text>
           {status && status !== 'undetermined' && <PermissionBadge status={status} />}
-        </View>
+        </LiveRegion>
       )}
       <Text role="heading" variant={isCompact ? 'headline' : 'display'} maxFontSizeMultiplier={1.4}>
         {card.title}

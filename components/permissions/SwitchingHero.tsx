@@ -3,7 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import { Icon, LiveRegion, Text } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import type { PrivilegeStatus } from '@/services/PermissionService';
 
@@ -22,12 +22,12 @@ export function SwitchingHero({ status }: { status: PrivilegeStatus }): ReactEle
           ? 'Voltnap follows your rules without asking for a tap.'
           : "Android doesn't let ordinary apps switch your connections. A few steps lift that for Voltnap."}
       </Text>
-      <View aria-live="polite" style={styles.status}>
+      <LiveRegion style={styles.status}>
         <Icon icon={isReady ? Check : ShieldAlert} color={statusColor} size="sm" />
         <Text variant="label" color={statusColor} style={styles.statusText}>
           {statusText}
         </Text>
-      </View>
+      </LiveRegion>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, BadgeRow, Card, IconButton, Text } from '@/components/ui';
+import { Badge, BadgeRow, Card, IconButton, LiveRegion, Text } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { BUILT_IN_SCHEDULES } from '@/constants/presets';
 import { useAppState } from '@/hooks/useAppState';
@@ -38,10 +38,12 @@ export function DayOverviewCard(): ReactElement {
   return (
     <Card>
       <View style={styles.heading}>
-        <Text role="heading" aria-live="polite" variant="bodyStrong" style={styles.title}>
-          {DAY_NAMES[day]}
-          {isToday && <Text color="textSecondary"> · today</Text>}
-        </Text>
+        <LiveRegion style={styles.title}>
+          <Text role="heading" variant="bodyStrong">
+            {DAY_NAMES[day]}
+            {isToday && <Text color="textSecondary"> · today</Text>}
+          </Text>
+        </LiveRegion>
         <IconButton
           icon={ChevronLeft}
           label="Previous day"

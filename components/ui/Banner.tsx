@@ -7,6 +7,7 @@ import { RADII, SPACING, type Tone } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,7 +38,7 @@ export function Banner({
   const { colors } = useTheme();
   const actions = [action, secondaryAction].filter((candidate) => candidate !== undefined);
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
+    <LiveRegion style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
       <Icon icon={icon} color={tone} />
       <View style={styles.content}>
         <Text variant="bodyStrong">{title}</Text>
@@ -63,7 +64,7 @@ export function Banner({
           </View>
         )}
       </View>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -15,7 +15,6 @@ const VARIANT_COLORS = {
   soft: { fill: 'primarySoft', content: 'primary' },
   ghost: { fill: 'transparent', content: 'primary' },
   danger: { fill: 'danger', content: 'onTone' },
-  dangerSoft: { fill: 'dangerSoft', content: 'danger' },
 } as const satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
 export interface ButtonProps {

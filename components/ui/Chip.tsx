@@ -18,7 +18,6 @@ export interface ChipProps {
   icon?: LucideIcon;
   /** `circle` fits one or two characters, such as a day's initial. */
   shape?: 'pill' | 'circle';
-  isDisabled?: boolean;
   /** Defaults to `label`. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -31,7 +30,6 @@ export function Chip({
   role = 'checkbox',
   icon,
   shape = 'pill',
-  isDisabled,
   'aria-label': accessibleLabel = label,
   style,
 }: ChipProps): ReactElement {
@@ -42,7 +40,6 @@ export function Chip({
       role={role}
       aria-label={accessibleLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.target, style]}
     >

@@ -35,6 +35,7 @@ export function ConfirmDialog({
   return (
     <Overlay label={title} isVisible={isVisible} onDismiss={onCancel} alignment="center">
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
         contentContainerStyle={styles.content}
       >

@@ -5,12 +5,9 @@ import { RADII, SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FieldError } from './FieldError';
-import { Text } from './Text';
 
 export interface FieldProps {
   label: string;
-  /** Shown below the field, while there is no `error`. */
-  hint?: string;
   error?: string;
   /** Marks the field without a message, when a FieldError below a row of fields carries it. */
   isInvalid?: boolean;
@@ -20,9 +17,8 @@ interface FieldFrameProps extends PropsWithChildren<Omit<FieldProps, 'label'>> {
   isFocused?: boolean;
 }
 
-/** The border, hint and error that all fields share. */
+/** The border and error that all fields share. */
 export function FieldFrame({
-  hint,
   error,
   isInvalid = false,
   isFocused = false,
@@ -35,11 +31,6 @@ export function FieldFrame({
     <View style={styles.field}>
       <View style={[styles.box, { backgroundColor: colors.card, borderColor }]}>{children}</View>
       <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      ) : null}
     </View>
   );
 }

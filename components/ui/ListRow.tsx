@@ -15,7 +15,6 @@ export interface ListRowProps extends Pick<
   | 'role'
   | 'aria-label'
   | 'aria-checked'
-  | 'aria-expanded'
   | 'accessibilityHint'
   | 'accessibilityActions'
   | 'onAccessibilityAction'
@@ -37,8 +36,6 @@ export interface ListRowProps extends Pick<
   /** `plain` is a setting inside a padded card: regular weight, and no side padding. */
   variant?: 'default' | 'plain';
   onPress?: () => void;
-  /** Defaults to true for a row with `onPress` and without `trailing`. */
-  hasChevron?: boolean;
   /** Greys the row out while its text stays readable, and ignores presses. */
   isDisabled?: boolean;
 }
@@ -56,10 +53,10 @@ export function ListRow({
   variant = 'default',
   onPress,
   isDisabled = false,
-  hasChevron = onPress !== undefined && !trailing && !isDisabled,
   style,
   ...containerProps
 }: ListRowProps): ReactElement {
+  const hasChevron = onPress !== undefined && !trailing && !isDisabled;
   const rowStyle = [styles.row, styles[variant], isDisabled && styles.disabled, style];
   const content = (
     <>

@@ -6,6 +6,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/design';
 import { useAppState } from '@/hooks/useAppState';
 import { useTheme } from '@/hooks/useTheme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StorageErrorBanner } from './StorageErrorBanner';
 import { ToastHost } from './ToastHost';
@@ -93,6 +94,7 @@ export function Screen({
           ]}
         >
           <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          <DoubleTapGuard />
         </View>
       )}
     </KeyboardAvoidingView>

@@ -18,7 +18,6 @@ export interface SegmentedControlProps<Value extends string> {
   options: readonly SegmentOption<Value>[];
   value: Value;
   onValueChange: (value: Value) => void;
-  isDisabled?: boolean;
 }
 
 /** A radio group. Segments wrap onto more lines when large text needs the width. */
@@ -27,7 +26,6 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onValueChange,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, isDark } = useTheme();
   const selectedStyle = {
@@ -48,7 +46,6 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            isDisabled={isDisabled}
             onPress={() => onValueChange(option.value)}
             style={styles.target}
           >

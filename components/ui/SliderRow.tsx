@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, OPACITIES, SPACING } from '@/constants/design';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 import type { IntegerRange } from '@/types/range';
 
@@ -18,7 +18,6 @@ export interface SliderRowProps {
   onValueChange: (value: number) => void;
   /** Called once, when the user lets go. */
   onSlidingComplete?: (value: number) => void;
-  isDisabled?: boolean;
   /** Defaults to `label`. */
   'aria-label'?: string;
 }
@@ -31,12 +30,11 @@ export function SliderRow({
   step = 1,
   onValueChange,
   onSlidingComplete,
-  isDisabled = false,
   'aria-label': accessibleLabel = label,
 }: SliderRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={isDisabled && styles.disabled}>
+    <View>
       <View style={styles.heading}>
         <Text style={styles.label}>{label}</Text>
         <Text variant="bodyStrong" color="primary" isTabular>
@@ -44,13 +42,13 @@ export function SliderRow({
         </Text>
       </View>
       <Slider
-        aria-label={accessibleLabel}
-        aria-valuetext={valueText}
+        // The native slider does not translate `aria-` props.
+        accessibilityLabel={accessibleLabel}
+        accessibilityValue={{ text: valueText }}
         value={value}
         minimumValue={range.min}
         maximumValue={range.max}
         step={step}
-        disabled={isDisabled}
         onValueChange={onValueChange}
         onSlidingComplete={onSlidingComplete}
         minimumTrackTintColor={colors.primary}
@@ -65,6 +63,6 @@ export function SliderRow({
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { flex: 1 },
-  slider: { height: MIN_TOUCH_SIZE, marginVertical: -SPACING.xs },
-  disabled: { opacity: OPACITIES.disabled },
+  // This styles a wrapper. As a row, it stretches the native slider to the height of a touch target.
+  slider: { flexDirection: 'row', height: MIN_TOUCH_SIZE, marginVertical: -SPACING.xs },
 });

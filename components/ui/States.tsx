@@ -60,20 +60,11 @@ export function ErrorState({ onRetry, ...stateProps }: ErrorStateProps): ReactEl
   );
 }
 
-export interface LoadingStateProps extends Pick<EmptyStateProps, 'isCompact'> {
-  label: string;
-}
-
-export function LoadingState({ label, isCompact = false }: LoadingStateProps): ReactElement {
+export function LoadingState({ label }: { label: string }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      style={[styles.state, !isCompact && styles.filling]}
-    >
-      <ActivityIndicator aria-hidden color={colors.primary} size={isCompact ? 'small' : 'large'} />
+    <View accessible role="progressbar" aria-label={label} style={[styles.state, styles.filling]}>
+      <ActivityIndicator aria-hidden color={colors.primary} size="large" />
       <Text variant="caption" color="textSecondary" isCentered>
         {label}
       </Text>

@@ -73,35 +73,27 @@ interface SwitchValueProps {
   onValueChange: (value: boolean) => void;
 }
 
-export interface SwitchProps extends SwitchIndicatorProps, SwitchValueProps {
+export interface SwitchProps extends SwitchValueProps {
   /** Read by TalkBack. */
   label: string;
-  isDisabled?: boolean;
 }
 
-export function Switch({
-  label,
-  value,
-  onValueChange,
-  surface,
-  isDisabled,
-}: SwitchProps): ReactElement {
+export function Switch({ label, value, onValueChange }: SwitchProps): ReactElement {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onValueChange(!value)}
       style={styles.target}
     >
-      <SwitchIndicator value={value} surface={surface} />
+      <SwitchIndicator value={value} />
     </Touchable>
   );
 }
 
 export type SwitchRowProps = SwitchValueProps &
-  Omit<ListRowProps, 'value' | 'trailing' | 'onPress' | 'hasChevron' | 'role' | 'aria-checked'>;
+  Omit<ListRowProps, 'value' | 'trailing' | 'onPress' | 'role' | 'aria-checked'>;
 
 /** A list row that is one switch. Its accessible label defaults to `title`. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {

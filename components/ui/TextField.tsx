@@ -16,7 +16,6 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField({
   label,
-  hint,
   error,
   isInvalid,
   unit,
@@ -32,7 +31,7 @@ export function TextField({
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
   return (
-    <FieldFrame hint={hint} error={error} isInvalid={isInvalid} isFocused={isFocused}>
+    <FieldFrame error={error} isInvalid={isInvalid} isFocused={isFocused}>
       <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.content}>
         <Text aria-hidden variant="caption" color="textSecondary">
           {label}
@@ -40,7 +39,7 @@ export function TextField({
         <View style={styles.valueLine}>
           <TextInput
             aria-label={label}
-            accessibilityHint={error ?? hint ?? unit}
+            accessibilityHint={error ?? unit}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primary}
             {...inputProps}

@@ -13,7 +13,6 @@ export interface TimeFieldProps extends FieldProps {
   /** "HH:mm". */
   value: string;
   onValueChange: (value: string) => void;
-  isDisabled?: boolean;
 }
 
 /** Opens the system time picker. */
@@ -21,7 +20,6 @@ export function TimeField({
   label,
   value,
   onValueChange,
-  isDisabled,
   ...frameProps
 }: TimeFieldProps): ReactElement {
   const { deviceUi } = useServices();
@@ -34,12 +32,7 @@ export function TimeField({
 
   return (
     <FieldFrame {...frameProps}>
-      <Touchable
-        aria-label={`${label}, ${valueText}`}
-        isDisabled={isDisabled}
-        onPress={pickTime}
-        style={styles.content}
-      >
+      <Touchable aria-label={`${label}, ${valueText}`} onPress={pickTime} style={styles.content}>
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/design';
@@ -13,6 +13,7 @@ import { useToast } from '@/hooks/useToast';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 const KIND_ICONS = {
@@ -63,9 +64,9 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactE
   const toast = use(VisibleToastContext);
   const isFocused = useIsFocused();
   return (
-    <View aria-live="polite" style={[styles.host, { bottom: bottomInset + SPACING.lg }]}>
+    <LiveRegion style={[styles.host, { bottom: bottomInset + SPACING.lg }]}>
       {isFocused && toast && <ToastCard key={toast.message} {...toast} />}
-    </View>
+    </LiveRegion>
   );
 }
 

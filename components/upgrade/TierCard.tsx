@@ -33,7 +33,11 @@ function TierStatus({ tier, ownedTier, upgrade }: TierStatusProps): ReactElement
     return <Badge label={ownedTier === tier ? 'Owned' : 'Included'} tone="success" icon={Check} />;
   }
   if (upgrade.isLoadingOffers) {
-    return <ActivityIndicator aria-label="Loading the price" color={colors.textSecondary} />;
+    return (
+      <View accessible aria-label="Loading the price">
+        <ActivityIndicator color={colors.textSecondary} />
+      </View>
+    );
   }
   const offer = upgrade.offers?.find((candidate) => candidate.tier === tier);
   return offer ? <Text variant="title">{offer.formattedPrice}</Text> : null;

@@ -20,7 +20,7 @@ export const LIGHT_COLORS = {
   ...SHARED_COLORS,
   background: '#F5F7FA',
   card: '#FFFFFF',
-  /** A surface above a card or an inset: dialogs, sheets, toasts, the selected segment. */
+  /** The surface of a toast, which floats above cards. */
   raised: '#FFFFFF',
   inset: '#EDF0F5',
   border: '#E3E7ED',

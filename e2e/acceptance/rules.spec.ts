@@ -97,6 +97,15 @@ test('a night schedule takes its start from the time picker', async ({ app, pane
   await expect(app.getByRole('button', { name: /^Night 22:30 – 07:00/ })).toBeVisible();
 });
 
+test('a double tap on "Add schedule" does not press Save', async ({ app, openApp }) => {
+  await openApp('/schedules');
+
+  await app.getByRole('button', { name: 'Add schedule' }).dblclick({ position: { x: 300, y: 24 } });
+
+  await app.getByRole('button', { name: 'Cancel' }).click();
+  await expect(app.getByText('No schedules yet')).toBeVisible();
+});
+
 test('a short swipe neither deletes nor opens a schedule, and a tap then opens it', async ({
   page,
   app,
