@@ -5,7 +5,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState, SearchField } from '@/components/ui';
+import { EmptyState, SearchField, WhileFocused } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { searchApps, type IndexedApp } from '@/lib/apps/search';
 import type { InstalledApp } from '@/types/appRule';
@@ -47,29 +47,31 @@ export function AppList({ appIndex }: { appIndex: IndexedApp[] }): ReactElement 
       <View style={styles.search}>
         <SearchField label="Search apps" value={query} onChangeText={updateQuery} />
       </View>
-      <FlashList
-        ref={listRef}
-        role="list"
-        aria-label="Apps"
-        data={apps}
-        keyExtractor={(app) => app.packageId}
-        renderItem={({ item, index }) => (
-          <AppRow
-            app={item}
-            isFirst={index === 0}
-            isLast={index === apps.length - 1}
-            onOpenModes={setSelectedApp}
-          />
-        )}
-        // Without the header, the results fit above the keyboard.
-        ListHeaderComponent={isSearching ? null : AppListHeader}
-        ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // The default would scroll to keep a row in position while the results change.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
-      />
+      <WhileFocused>
+        <FlashList
+          ref={listRef}
+          role="list"
+          aria-label="Apps"
+          data={apps}
+          keyExtractor={(app) => app.packageId}
+          renderItem={({ item, index }) => (
+            <AppRow
+              app={item}
+              isFirst={index === 0}
+              isLast={index === apps.length - 1}
+              onOpenModes={setSelectedApp}
+            />
+          )}
+          // Without the header, the results fit above the keyboard.
+          ListHeaderComponent={isSearching ? null : AppListHeader}
+          ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          // The default would scroll to keep a row in position while the results change.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+        />
+      </WhileFocused>
       {selectedApp && <AppModeSheet app={selectedApp} onClose={() => setSelectedApp(null)} />}
     </>
   );

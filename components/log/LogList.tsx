@@ -4,7 +4,7 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SectionHeading } from '@/components/ui';
+import { SectionHeading, WhileFocused } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/design';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTheme } from '@/hooks/useTheme';
@@ -47,17 +47,19 @@ export function LogList({ items }: { items: LogListItem[] }): ReactElement {
   );
 
   return (
-    <FlashList
-      role="list"
-      aria-label="Events"
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      // The default would keep a new event out of sight, above the first row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xs }}
-    />
+    <WhileFocused>
+      <FlashList
+        role="list"
+        aria-label="Events"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        // The default would keep a new event out of sight, above the first row.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xs }}
+      />
+    </WhileFocused>
   );
 }
 

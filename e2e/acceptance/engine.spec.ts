@@ -133,3 +133,18 @@ test('the Log mounts fewer than 60 rows of 5,000 events', async ({ app, openApp 
   await expect(getLogEvents(app).nth(9)).toBeVisible();
   expect(await getLogEvents(app).count()).toBeLessThan(60);
 });
+
+test('a full Log mounts no further rows for events that arrive on another screen', async ({
+  app,
+  panel,
+  openApp,
+}) => {
+  await openApp('/log', { logEventCount: 5000 });
+  await app.getByRole('button', { name: 'Open menu' }).click();
+  await app.getByRole('navigation').getByRole('button', { name: 'Profiles' }).click();
+
+  await panel.choose('Battery', '10%');
+
+  await expect(panel.getOption('WiFi', 'Off')).toBeChecked();
+  expect(await app.getByRole('listitem', { includeHidden: true }).count()).toBeLessThan(60);
+});

@@ -88,6 +88,16 @@ test('App Controls mounts fewer than 60 rows of 500 apps', async ({ app, openApp
   expect(await rows.count()).toBeLessThan(60);
 });
 
+test('App Controls mounts no further rows behind another screen', async ({ app, openApp }) => {
+  await openApp('/apps', { tier: 'ultimate', device: { installedAppCount: 500 } });
+  await app.getByRole('button', { name: 'Open menu' }).click();
+
+  await app.getByRole('navigation').getByRole('button', { name: 'Home' }).click();
+
+  await expect(app.getByRole('heading', { name: 'Voltnap' })).toBeVisible();
+  await expect(app.getByRole('switch', { name: /^Allow/, includeHidden: true })).toHaveCount(0);
+});
+
 test('a search made far down the app list shows its first result', async ({
   page,
   app,
