@@ -31,6 +31,17 @@ describe('a new place', () => {
     ]);
   });
 
+  it('closes its form without waiting for the engine pass', async () => {
+    const phone = await openScreen('/places');
+    await pressControl('button', 'Add current place');
+    await typeText('Name', 'Home');
+    jest.spyOn(phone.app.runtime.actions, 'savePlace').mockReturnValue(new Promise(() => {}));
+
+    await pressControl('button', 'Save');
+
+    expect(screen).toHavePathname('/places');
+  });
+
   it('gets its own ID while the clock stands still', async () => {
     const phone = await openScreen('/places');
 

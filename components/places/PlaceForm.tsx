@@ -44,15 +44,13 @@ export function PlaceForm({ place }: { place: Place | undefined }): ReactElement
   const [isDeleting, setIsDeleting] = useState(false);
   const deleteAction = { icon: Trash2, label: 'Delete place', onPress: () => setIsDeleting(true) };
 
-  async function savePlace(values: PlaceFormValues): Promise<void> {
+  function savePlace(values: PlaceFormValues): void {
     if (!position) return;
-    try {
-      await actions.savePlace(toPlace(values, placeId, position));
-      showToast({ message: `${values.name} saved` });
-      guard.leaveScreen();
-    } catch {
-      showToast({ kind: 'error', message: "Couldn't save this place. Try again." });
-    }
+    actions
+      .savePlace(toPlace(values, placeId, position))
+      .catch(() => showToast({ kind: 'error', message: "Couldn't save this place. Try again." }));
+    showToast({ message: `${values.name} saved` });
+    guard.leaveScreen();
   }
 
   return (
@@ -66,7 +64,6 @@ export function PlaceForm({ place }: { place: Place | undefined }): ReactElement
           <Button
             label="Save"
             isDisabled={!position || fixQuery.isFetching}
-            isLoading={formState.isSubmitting}
             onPress={() => void handleSubmit(savePlace)()}
           />
         </Columns>
