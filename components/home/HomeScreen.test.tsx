@@ -121,6 +121,12 @@ describe('the schedule and history', () => {
     expect(screen.getByText('Next scheduled event · in 15 min')).toBeOnTheScreen();
   });
 
+  it('says why no sync is due while the screen is on', async () => {
+    await renderApp('/', { profileId: 'aggressive' });
+
+    expect(screen.getByText('Syncs run only while saving')).toBeOnTheScreen();
+  });
+
   it('has no chart and no events after installation', async () => {
     await renderApp('/');
 

@@ -37,7 +37,7 @@ function describeDelay(epochMs: number, nowEpochMs: number): string {
 function describeNoEvent(status: EngineStatus | undefined): { title: string; subtitle: string } {
   if (status === 'syncing')
     return { title: 'Syncing now', subtitle: 'Connected so that messages arrive' };
-  const subtitle = status === 'stopped' ? 'Automatic saving is off' : 'Set sync and night times';
+  const subtitle = status === 'stopped' ? 'Automatic saving is off' : 'Syncs run only while saving';
   return { title: 'No event coming up', subtitle };
 }
 
