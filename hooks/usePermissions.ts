@@ -1,11 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { PermissionName, PermissionStatus } from '@/services/PermissionService';
 
-import { useActions } from './useActions';
+import { useAccessRequest } from './useAccessRequest';
 import { useServices } from './useServices';
-import { useToast } from './useToast';
 
 export interface Permissions {
   /** Undefined until the first read has succeeded. */
@@ -20,28 +19,19 @@ export interface Permissions {
 
 export function usePermissions(): Permissions {
   const { permissions } = useServices();
-  const actions = useActions();
-  const queryClient = useQueryClient();
-  const { showToast } = useToast();
-
   const query = useQuery({
     queryKey: QUERY_KEYS.permissions,
     queryFn: () => permissions.getStatuses(),
   });
-  const request = useMutation({
-    mutationFn: (name: PermissionName) => permissions.requestPermission(name),
-    onError: () => showToast({ kind: 'error', message: "Couldn't ask Android. Try again." }),
-    onSettled: async () => {
-      await actions.refreshEngine();
-      await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.access });
-    },
-  });
+  const { pendingTarget, sendRequest } = useAccessRequest((name: PermissionName) =>
+    permissions.requestPermission(name),
+  );
 
   return {
     statuses: query.data,
     isError: query.isError,
     refetch: () => void query.refetch(),
-    requestedName: request.isPending ? request.variables : null,
-    requestPermission: (name) => request.mutateAsync(name).catch(() => 'denied'),
+    requestedName: pendingTarget,
+    requestPermission: (name) => sendRequest(name).catch(() => 'denied'),
   };
 }

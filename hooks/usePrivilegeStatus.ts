@@ -1,11 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { PrivilegeStatus } from '@/services/PermissionService';
 
-import { useActions } from './useActions';
+import { useAccessRequest } from './useAccessRequest';
 import { useServices } from './useServices';
-import { useToast } from './useToast';
 
 export type PrivilegeSource = 'shizuku' | 'root';
 
@@ -22,28 +21,19 @@ export interface Privilege {
 
 export function usePrivilegeStatus(): Privilege {
   const { permissions } = useServices();
-  const actions = useActions();
-  const queryClient = useQueryClient();
-  const { showToast } = useToast();
-
   const query = useQuery({
     queryKey: QUERY_KEYS.privilegeStatus,
     queryFn: () => permissions.getPrivilegeStatus(),
   });
-  const request = useMutation({
-    mutationFn: (source: PrivilegeSource) => permissions.requestPrivilege(source),
-    onError: () => showToast({ kind: 'error', message: "Couldn't ask for access. Try again." }),
-    onSettled: async () => {
-      await actions.refreshEngine();
-      await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.access });
-    },
-  });
+  const { pendingTarget, sendRequest } = useAccessRequest((source: PrivilegeSource) =>
+    permissions.requestPrivilege(source),
+  );
 
   return {
     status: query.data,
     isError: query.isError,
     refetch: () => void query.refetch(),
-    requestedSource: request.isPending ? request.variables : null,
-    requestPrivilege: (source) => request.mutateAsync(source).catch(() => null),
+    requestedSource: pendingTarget,
+    requestPrivilege: (source) => sendRequest(source).catch(() => null),
   };
 }

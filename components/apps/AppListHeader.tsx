@@ -1,18 +1,17 @@
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useInactiveRuleBanner } from '@/components/status/useInactiveRuleBanner';
 import { Banner, SectionHeading, Text } from '@/components/ui';
 import { SPACING } from '@/constants/design';
-import { useInactiveRuleNotice } from '@/hooks/useInactiveRuleNotice';
 
 import { TrainingCard } from './TrainingCard';
 
 export function AppListHeader(): ReactElement {
-  const inactiveNotice = useInactiveRuleNotice('mobileData');
+  const inactiveBanner = useInactiveRuleBanner('mobileData');
   return (
     <View style={styles.header}>
-      {inactiveNotice && <Banner tone="warning" icon={CirclePause} {...inactiveNotice} />}
+      {inactiveBanner && <Banner {...inactiveBanner} />}
       <TrainingCard />
       <SectionHeading title="Allow connectivity" />
       <Text variant="caption" color="textSecondary" style={styles.explanation}>

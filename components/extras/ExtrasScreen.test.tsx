@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createPermissions } from '@/dev/deviceState';
 import type { FakePhone } from '@/dev/FakePhone';
+import { getAppState } from '@/dev/testing/phoneHelpers';
 import { renderApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userEvents';
 import type { Extras } from '@/types/extras';
@@ -10,7 +11,7 @@ import type { Extras } from '@/types/extras';
 import { PREVIEW_DURATION_MS } from './BrightnessPreviewButton';
 
 function getExtras(phone: FakePhone): Extras {
-  return phone.app.runtime.store.getState().extras;
+  return getAppState(phone).extras;
 }
 
 describe('locks and permissions', () => {

@@ -1,6 +1,6 @@
-import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
+import { createStoppedBanner } from '@/components/status/engineBanners';
 import { Banner } from '@/components/ui';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
@@ -9,14 +9,5 @@ import { useAppState } from '@/hooks/useAppState';
 export function StoppedBanner(): ReactElement | null {
   const actions = useActions();
   const isEngineEnabled = useAppState((state) => state.settings.engineEnabled);
-  if (isEngineEnabled) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon={Power}
-      title="Automatic saving is off"
-      message="These settings are kept, and apply once it is on."
-      action={{ label: 'Turn it on', onPress: () => actions.setEngineEnabled(true) }}
-    />
-  );
+  return isEngineEnabled ? null : <Banner {...createStoppedBanner(actions)} />;
 }

@@ -1,11 +1,10 @@
 import { upperFirst } from 'es-toolkit/string';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import Hand from 'lucide-react-native/icons/hand';
 import Plane from 'lucide-react-native/icons/plane';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
+import { createOverrideBanner, createPausedBanner } from '@/components/status/engineBanners';
 import type { BannerAction, BannerProps } from '@/components/ui';
 import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
 import { formatComponentNames } from '@/lib/format/engineText';
@@ -34,17 +33,6 @@ function createPanelAction({ openPanel }: BannerContext, component: Component): 
     label: 'Open settings',
     'aria-label': `Open settings for ${INLINE_COMPONENT_NAMES[component]}`,
     onPress: () => openPanel(component),
-  };
-}
-
-function createPausedBanner({ engine, snapshot, actions }: BannerContext): BannerProps | null {
-  if (!snapshot.isPaused || engine.status === 'stopped') return null;
-  return {
-    tone: 'warning',
-    icon: CirclePause,
-    title: 'Paused by Android',
-    message: 'Nothing is switched in the background until you restart Voltnap.',
-    action: { label: 'Restart', onPress: () => actions.restartEngine() },
   };
 }
 
@@ -90,24 +78,11 @@ function createLowBatteryBanner({ engine, actions }: BannerContext): BannerProps
   };
 }
 
-function createOverrideBanner(context: BannerContext, component: Component): BannerProps | null {
-  const { hasOverride, state } = context.engine.components[component];
-  if (!hasOverride) return null;
-
-  const name = INLINE_COMPONENT_NAMES[component];
-  return {
-    tone: 'manual',
-    icon: Hand,
-    title: typeof state === 'string' ? `You turned ${name} ${state}` : `You changed ${name}`,
-    message: getRule(context.rules, component).respectManual
-      ? 'Voltnap leaves it alone until the screen has been off and on again.'
-      : 'Voltnap leaves it alone for now, then follows your rule again.',
-    action: {
-      label: 'Resume now',
-      'aria-label': `Resume now: ${name}`,
-      onPress: () => context.actions.resumeComponent(component),
-    },
-  };
+function listOverrideBanners({ engine, rules, actions }: BannerContext): BannerProps[] {
+  return COMPONENTS.filter((component) => engine.components[component].hasOverride).map(
+    (component) =>
+      createOverrideBanner(actions, getRule(rules, component), engine.components[component]),
+  );
 }
 
 function createSetupBanner({ engine, openSwitchingGuide }: BannerContext): BannerProps | null {
@@ -150,12 +125,13 @@ function createAirplaneBanner({ engine, snapshot }: BannerContext): BannerProps 
 
 /** Returns the banners that apply, most urgent first. Their titles are unique. */
 export function listHomeBanners(context: BannerContext): BannerProps[] {
+  const isPaused = context.snapshot.isPaused && context.engine.status !== 'stopped';
   return [
-    createPausedBanner(context),
+    isPaused ? createPausedBanner(context.actions) : null,
     createStateLossBanner(context),
     createRequestBanner(context, true),
     createLowBatteryBanner(context),
-    ...COMPONENTS.map((component) => createOverrideBanner(context, component)),
+    ...listOverrideBanners(context),
     createSwitchingBanner(context),
     createAirplaneBanner(context),
   ].filter((banner) => banner !== null);

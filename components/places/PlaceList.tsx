@@ -1,12 +1,11 @@
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useInactiveRuleBanner } from '@/components/status/useInactiveRuleBanner';
 import { Banner, EmptyState, Text } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useAppState } from '@/hooks/useAppState';
-import { useInactiveRuleNotice } from '@/hooks/useInactiveRuleNotice';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 
 import { LocationOffBanner } from './LocationOffBanner';
@@ -17,10 +16,10 @@ export function PlaceList(): ReactElement {
   const places = useAppState((state) => state.places);
   const isLocationOff = useAppState((state) => state.engine?.isLocationOff);
   const { isUndetermined, retryGeofences } = useLocationAccess();
-  const inactiveNotice = useInactiveRuleNotice('wifi');
+  const inactiveBanner = useInactiveRuleBanner('wifi');
   // "Add current place" asks for the permission on first use, so there is nothing to warn about.
   const isFirstUse = places.length === 0 && isUndetermined;
-  const isInEffect = places.length > 0 && !isLocationOff && !inactiveNotice;
+  const isInEffect = places.length > 0 && !isLocationOff && !inactiveBanner;
 
   return (
     <>
@@ -30,7 +29,7 @@ export function PlaceList(): ReactElement {
           onRetry={() => void retryGeofences()}
         />
       )}
-      {inactiveNotice && <Banner tone="warning" icon={CirclePause} {...inactiveNotice} />}
+      {inactiveBanner && <Banner {...inactiveBanner} />}
       {places.length === 0 && (
         <EmptyState
           icon={MapPin}

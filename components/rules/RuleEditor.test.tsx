@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { PRESETS } from '@/constants/presets';
 import { createPermissions } from '@/dev/deviceState';
 import type { FakePhone } from '@/dev/FakePhone';
+import { getAppState } from '@/dev/testing/phoneHelpers';
 import { renderApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userEvents';
 import { getRule, selectActiveProfile } from '@/lib/store/selectors';
@@ -15,7 +16,7 @@ async function typeAutoDisableMinutes(text: string) {
 }
 
 function getActiveProfile(phone: FakePhone) {
-  return selectActiveProfile(phone.app.runtime.store.getState());
+  return selectActiveProfile(getAppState(phone));
 }
 
 function getActiveRule(phone: FakePhone, component: Component) {

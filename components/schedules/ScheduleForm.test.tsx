@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { DEFAULT_INTERVAL } from '@/constants/presets';
-import type { FakePhone } from '@/dev/FakePhone';
+import { getAppState } from '@/dev/testing/phoneHelpers';
 import { renderApp } from '@/dev/testing/renderApp';
 import { pressControl, typeText } from '@/dev/testing/userEvents';
 import { listLinkedComponents } from '@/lib/schedules/scheduleUsage';
@@ -17,10 +17,6 @@ const NIGHT: Schedule = {
   endTime: '06:00',
   days: [1, 2, 3, 4, 5],
 };
-
-function getAppState(phone: FakePhone) {
-  return phone.app.runtime.store.getState();
-}
 
 describe('a new schedule', () => {
   it('is saved with its numbers read as meant', async () => {

@@ -1,6 +1,6 @@
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 
+import { createPausedBanner } from '@/components/status/engineBanners';
 import { Banner } from '@/components/ui';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
@@ -16,15 +16,7 @@ export function LivePreview(): ReactElement {
   return (
     <>
       <WidgetPreview config={config} content={content} />
-      {content.isPaused && (
-        <Banner
-          tone="warning"
-          icon={CirclePause}
-          title="Paused by Android"
-          message="The widget says so until you restart Voltnap."
-          action={{ label: 'Restart', onPress: () => actions.restartEngine() }}
-        />
-      )}
+      {content.isPaused && <Banner {...createPausedBanner(actions)} />}
     </>
   );
 }

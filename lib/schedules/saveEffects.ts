@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
 import { BUILT_IN_SCHEDULES } from '@/constants/presets';
 import { formatMinutes } from '@/lib/format/duration';
-import { formatList } from '@/lib/format/list';
+import { formatComponentNames } from '@/lib/format/engineText';
 import { applyScheduleToRules } from '@/lib/store/scheduleLinks';
 import { getRule } from '@/lib/store/selectors';
 import type { Component } from '@/types/component';
@@ -29,9 +29,7 @@ function describeChanges(
   createSentence: (componentNames: string) => string,
 ): string | null {
   if (changes.length === 0) return null;
-  return createSentence(
-    formatList(changes.map(({ after }) => INLINE_COMPONENT_NAMES[after.component])),
-  );
+  return createSentence(formatComponentNames(changes.map(({ after }) => after.component)));
 }
 
 function describeEnabledRules(changes: RuleChange[]): string[] {
