@@ -60,13 +60,14 @@ function createUserData(setup: PhoneSetup): UserData {
   };
 }
 
+/** Their reasons are rare ones, so that a scenario can tell its own events from them. */
 function createOldLogEvents(eventCount: number, endEpochMs: number): LogEvent[] {
   return Array.from({ length: eventCount }, (_, index) => {
     const at = new Date(endEpochMs - (eventCount - index) * OLD_EVENT_SPACING_MS).toISOString();
     const change =
       index % 2 === 0
-        ? ({ action: 'off', reason: 'screen-off' } as const)
-        : ({ action: 'restored', reason: 'screen-on' } as const);
+        ? ({ action: 'off', reason: 'device disconnected' } as const)
+        : ({ action: 'restored', reason: 'device connected' } as const);
     return createLogEvent({ at, component: 'bluetooth', ...change, batteryPct: 50 }, index);
   });
 }
