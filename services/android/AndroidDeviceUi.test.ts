@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import * as Brightness from 'expo-brightness';
+import { BackHandler } from 'react-native';
 
 import { AndroidDeviceUi } from './AndroidDeviceUi';
 import { mockSystemAccess } from './testing/nativeMocks';
@@ -39,4 +40,12 @@ test('the preview scales the system brightness', async () => {
 test('a preview that ends before it is applied leaves the window undimmed', async () => {
   await Promise.all([deviceUi.previewBrightness(0.5), deviceUi.previewBrightness(null)]);
   expect(Brightness.setBrightnessAsync).not.toHaveBeenCalled();
+});
+
+test('an intercepted back press does not reach navigation', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onPress = jest.fn();
+  deviceUi.interceptBackButton(onPress);
+  const isHandled = addEventListener.mock.lastCall![1]();
+  expect([onPress.mock.calls.length, isHandled]).toEqual([1, true]);
 });
