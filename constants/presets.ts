@@ -7,6 +7,10 @@ export const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6];
 /** The components that carry traffic. Presets and new schedules apply to them. */
 export const CONNECTIVITY_COMPONENTS = ['mobileData', 'wifi'] as const;
 
+export function isConnectivity(component: Component): boolean {
+  return CONNECTIVITY_COMPONENTS.some((name) => name === component);
+}
+
 function createBuiltInInterval(intervalMinutes: number): Schedule {
   return {
     id: `built-in-${intervalMinutes}`,
@@ -38,13 +42,12 @@ interface PresetDefinition {
 
 function createPreset(definition: PresetDefinition): Profile {
   const rules = COMPONENTS.map((component): ComponentRule => {
-    const isConnectivity = CONNECTIVITY_COMPONENTS.some((name) => name === component);
     return {
       component,
       enabled: component in definition.screenOffActions,
       screenOffAction: definition.screenOffActions[component] ?? 'none',
       lowBatteryThreshold: definition.lowBatteryThreshold,
-      scheduleIds: isConnectivity ? [definition.interval.id] : [],
+      scheduleIds: isConnectivity(component) ? [definition.interval.id] : [],
       autoDisableMinutes: component === 'wifi' ? definition.wifiAutoDisableMinutes : null,
       respectManual: true,
     };

@@ -1,8 +1,9 @@
 import seedrandom from 'seedrandom';
 
+import { MINUTES_PER_DAY } from '@/lib/engine/timeWindows';
+
 import type { Step } from './simulate/scenarioSchema';
 
-const MINUTES_PER_DAY = 24 * 60;
 /** Chances per idle waking minute, which give about 80 unlocks, 3 calls and 40 notifications a day. */
 const CHANCES = { unlock: 0.108, call: 0.004, notification: 0.06 };
 const BATTERY_PCT_PER_HOUR = { screenOn: -11, screenOff: -1.3, charging: 40 };

@@ -9,18 +9,13 @@ import { useCurrentFix } from '@/hooks/useCurrentFix';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { useToast } from '@/hooks/useToast';
+import { createId } from '@/lib/createId';
 import type { Place } from '@/types/place';
 
 import { DeletePlaceDialog } from './DeletePlaceDialog';
 import { AccuracyWarning, FixStatus } from './FixStatus';
 import { NetworkListField } from './NetworkListField';
-import {
-  createPlaceId,
-  placeFormSchema,
-  toFormValues,
-  toPlace,
-  type PlaceFormValues,
-} from './placeFormValues';
+import { placeFormSchema, toFormValues, toPlace, type PlaceFormValues } from './placeFormValues';
 import { PlaceSummary } from './PlaceSummary';
 import { describePlace, formatCoordinates } from './placeText';
 import { WifiRuleFields } from './WifiRuleFields';
@@ -32,7 +27,7 @@ export function PlaceForm({ place }: { place: Place | undefined }): ReactElement
   const { missingPermission } = useLocationAccess();
   const fixQuery = useCurrentFix(!place && missingPermission !== 'location');
   const position = place ?? fixQuery.data;
-  const [placeId] = useState(() => place?.id ?? createPlaceId());
+  const [placeId] = useState(() => place?.id ?? createId('place'));
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(placeFormSchema),

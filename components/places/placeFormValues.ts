@@ -1,5 +1,4 @@
 import { uniqBy } from 'es-toolkit/array';
-import { randomInt } from 'es-toolkit/math';
 import { z } from 'zod';
 
 import { normalizeNetworkName } from '@/lib/networkNames';
@@ -36,8 +35,4 @@ export function toPlace(values: PlaceFormValues, id: string, { lat, lng }: Posit
   const { networkNameDraft, ...fields } = values;
   const keepEnabledNetworks = addNetworkName(fields.keepEnabledNetworks, networkNameDraft);
   return { ...fields, id, lat, lng, keepEnabledNetworks };
-}
-
-export function createPlaceId(): string {
-  return `place-${randomInt(Number.MAX_SAFE_INTEGER).toString(36)}`;
 }

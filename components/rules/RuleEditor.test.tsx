@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { PRESETS } from '@/constants/presets';
 import { createPermissions } from '@/dev/deviceState';
 import type { FakePhone } from '@/dev/FakePhone';
-import { getAppState } from '@/dev/testing/phoneHelpers';
+import { createSchedule, getAppState } from '@/dev/testing/phoneHelpers';
 import { renderApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userEvents';
 import { getRule, selectActiveProfile } from '@/lib/store/selectors';
@@ -181,17 +181,7 @@ describe("WiFi's no-network delay", () => {
 describe("a rule's schedules", () => {
   it('links one built-in interval and a schedule of the user', async () => {
     const phone = await renderApp('/rules', {
-      schedules: [
-        {
-          id: 'night',
-          type: 'night',
-          startTime: '23:00',
-          endTime: '07:00',
-          intervalMinutes: 15,
-          syncSeconds: 60,
-          days: [1],
-        },
-      ],
+      schedules: [createSchedule('night', { days: [1] })],
     });
 
     await pressControl('button', 'Mobile data schedule, Every 15 min');

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 import { INLINE_COMPONENT_NAMES } from '@/constants/labels';
-import { CONNECTIVITY_COMPONENTS } from '@/constants/presets';
+import { isConnectivity } from '@/constants/presets';
 import { useAppState } from '@/hooks/useAppState';
 import type { Component } from '@/types/component';
 import type { Schedule } from '@/types/schedule';
@@ -53,8 +53,8 @@ export function NoSyncNotice({
   component,
   linkedSchedules,
 }: NoSyncNoticeProps): ReactElement | null {
-  const isConnectivity = CONNECTIVITY_COMPONENTS.some((name) => name === component);
-  if (!isConnectivity || linkedSchedules.some(({ type }) => type === 'interval')) return null;
+  const hasInterval = linkedSchedules.some(({ type }) => type === 'interval');
+  if (!isConnectivity(component) || hasInterval) return null;
   return (
     <Banner
       tone="warning"

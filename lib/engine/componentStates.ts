@@ -1,6 +1,6 @@
 import { NETWORK_GENERATIONS } from '@/constants/networkTypes';
 import type { BrightnessState, Component, ComponentState } from '@/types/component';
-import type { Target } from '@/types/engineState';
+import type { ComponentRecord, Target } from '@/types/engineState';
 
 import type { Pass } from './pass';
 
@@ -20,6 +20,11 @@ export function isSameState(first: ComponentState | null, second: ComponentState
   }
   if (first.isAdaptive || second.isAdaptive) return first.isAdaptive === second.isAdaptive;
   return first.level === second.level;
+}
+
+/** True while the engine holds the component away from its baseline, or a command may move it. */
+export function isRestoreOutstanding(record: ComponentRecord): boolean {
+  return record.pendingCommand !== null || !isSameState(record.observedState, record.baselineState);
 }
 
 export function isSavingTarget(target: Target): boolean {

@@ -1,3 +1,4 @@
+import { isConnectivity } from '@/constants/presets';
 import type { Component } from '@/types/component';
 import type { Target } from '@/types/engineState';
 import type { Inhibitor } from '@/types/log';
@@ -33,12 +34,12 @@ function findEssentialUse({ snapshot }: Pass, component: Component): Inhibitor |
 }
 
 function findBackgroundUse({ pass, component, time }: TargetQuery): Inhibitor | null {
-  const isConnectivity = component === 'mobileData' || component === 'wifi';
-  if (pass.snapshot.isAudioPlaying && (isConnectivity || component === 'cpu')) return 'audio';
+  const carriesTraffic = isConnectivity(component);
+  if (pass.snapshot.isAudioPlaying && (carriesTraffic || component === 'cpu')) return 'audio';
   const { observedState, pendingCommand, userRequest } = pass.state.components[component];
   // A transfer only delays a switch-off, and the sample says nothing about a later time.
   const canDelay = observedState === 'on' && !pendingCommand && !userRequest && time === pass.now;
-  return isConnectivity && canDelay && pass.state.transferSample?.isActive ? 'transfer' : null;
+  return carriesTraffic && canDelay && pass.state.transferSample?.isActive ? 'transfer' : null;
 }
 
 function findInhibitor(query: TargetQuery, ruleTarget: Target): Inhibitor | null {

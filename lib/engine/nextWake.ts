@@ -1,6 +1,6 @@
 import type { Target } from '@/types/engineState';
 
-import { isSameState, isSavingTarget } from './componentStates';
+import { isRestoreOutstanding, isSameState, isSavingTarget } from './componentStates';
 import {
   AIRPLANE_MODE_SETTLE_MS,
   COMMAND_TIMEOUT_MS,
@@ -91,10 +91,11 @@ function findNextSwitch(query: TargetQuery, decision: Decision): Wake {
 export function findNextWake(query: TargetQuery, decision: Decision): Wake {
   const { pass, component } = query;
   const { snapshot, state } = pass;
-  const { pendingCommand, observedState, baselineState } = state.components[component];
+  const record = state.components[component];
+  const { pendingCommand } = record;
   const isActive = isManaged(pass, component);
   if (isSuspendedByAirplaneMode(pass, component)) {
-    const isRelevant = isActive || pendingCommand || !isSameState(observedState, baselineState);
+    const isRelevant = isActive || isRestoreOutstanding(record);
     const endedAt =
       isRelevant && !snapshot.isAirplaneModeOn ? state.timers.airplaneModeEndedAt : null;
     return { time: getDeadline(endedAt, AIRPLANE_MODE_SETTLE_MS), syncs: [] };

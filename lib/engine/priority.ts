@@ -1,3 +1,4 @@
+import { isConnectivity } from '@/constants/presets';
 import { isRadio, type Component, type ComponentState } from '@/types/component';
 import type { Target } from '@/types/engineState';
 import type { Reason } from '@/types/log';
@@ -70,7 +71,7 @@ function findSuspensionReason({ pass, component, time }: TargetQuery): Reason | 
 }
 
 function decideByApp(query: TargetQuery): Target | null {
-  if (query.component !== 'mobileData' && query.component !== 'wifi') return null;
+  if (!isConnectivity(query.component)) return null;
   const mode = getForegroundAppMode(query.pass);
   if (mode === 'allow') return { state: query.baseline, action: 'on', reason: 'app allowed' };
   return mode === 'block' ? createSavingTarget(query, 'app blocked') : null;

@@ -1,4 +1,4 @@
-import { isSameState } from '@/lib/engine/componentStates';
+import { isRestoreOutstanding } from '@/lib/engine/componentStates';
 import {
   areAppControlsUnlocked,
   arePlacesInUse,
@@ -11,11 +11,6 @@ import type { UserData } from '@/lib/store/appState';
 import { selectActiveProfile } from '@/lib/store/selectors';
 import type { HostState } from '@/services/PowerSystem';
 import { COMPONENTS } from '@/types/component';
-import type { ComponentRecord } from '@/types/engineState';
-
-function isRestoreOutstanding(record: ComponentRecord): boolean {
-  return record.pendingCommand !== null || !isSameState(record.observedState, record.baselineState);
-}
 
 export function createHostState(
   data: UserData,

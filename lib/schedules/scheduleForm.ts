@@ -1,7 +1,7 @@
-import { randomInt } from 'es-toolkit/math';
 import { z } from 'zod';
 
 import { DEFAULT_INTERVAL } from '@/constants/presets';
+import { createId } from '@/lib/createId';
 import { formatDays } from '@/lib/format/days';
 import { parseWholeNumber } from '@/lib/format/wholeNumber';
 import { createScheduleInputSchema } from '@/lib/store/scheduleValidation';
@@ -23,9 +23,8 @@ const DEFAULT_HOURS: Record<Schedule['type'], DailyHours> = {
   peak: { startTime: '09:00', endTime: '17:00' },
 };
 
-/** The ID is random, so it repeats neither a stored schedule nor a deleted one that undo restores. */
 export function createNewSchedule(): Schedule {
-  return { ...DEFAULT_INTERVAL, id: `schedule-${randomInt(Number.MAX_SAFE_INTEGER).toString(36)}` };
+  return { ...DEFAULT_INTERVAL, id: createId('schedule') };
 }
 
 /** Returns the hours after a change of type: the new type's default, unless the user set them. */
